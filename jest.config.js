@@ -1,0 +1,20 @@
+const LOGIC_DIRECTORIES = 'api|entities|locales|services|storage|stores|sync|templates|utils';
+
+module.exports = {
+  projects: [
+    {
+      displayName: 'logic',
+      testEnvironment: 'node',
+      roots: ['<rootDir>/src', '<rootDir>/test'],
+      testMatch: [`<rootDir>/src/@(${LOGIC_DIRECTORIES})/**/*.test.js`],
+    },
+    {
+      displayName: 'screens',
+      preset: 'jest-expo',
+      resolver: 'react-native-worklets/jest/resolver',
+      roots: ['<rootDir>/src', '<rootDir>/test'],
+      testMatch: ['<rootDir>/src/**/*.test.js'],
+      testPathIgnorePatterns: [`<rootDir>/src/(${LOGIC_DIRECTORIES})/`],
+    },
+  ],
+};
