@@ -1,0 +1,58 @@
+import 'intl-pluralrules';
+import { createInstance } from 'i18next';
+
+import { DEFAULT_LANGUAGE, LOCALES } from './index';
+
+/** The i18next namespace of help topics. UI text is in the default namespace. */
+export const TOPICS_NAMESPACE = 'topics';
+
+/**
+ * Creates an initialized i18next instance with every registered language.
+ * @param {string} language
+ * @returns {import('i18next').i18n}
+ */
+export function createI18n(language) {
+  const i18n = createInstance();
+  i18n.init({
+    lng: language,
+    fallbackLng: DEFAULT_LANGUAGE,
+    initAsync: false,
+    // React escapes text, and templates escape the translated result.
+    interpolation: { escapeValue: false },
+    resources: Object.fromEntries(
+      Object.entries(LOCALES).map(([code, { texts, topicFiles }]) => [
+        code,
+        { translation: texts, [TOPICS_NAMESPACE]: mergeTopicFiles(topicFiles) },
+      ]),
+    ),
+  });
+  return i18n;
+}
+
+/** Merges by topic group, since a group such as `settings` may span several files. */
+function mergeTopicFiles(topicFiles) {
+  const groups = {};
+  for (const [groupId, topics] of topicFiles.flatMap(Object.entries)) {
+    groups[groupId] = { ...groups[groupId], ...topics };
+  }
+  return groups;
+}
+
+/**
+ * Returns a `t` function for code outside React, such as PDF templates.
+ * @param {string} language
+ * @returns {import('i18next').TFunction}
+ */
+export function createTranslator(language) {
+  return createI18n(language).getFixedT(language);
+}
+
+/**
+ * Returns the workspace's language if it is registered, else the device's, else the default.
+ * @param {string | null | undefined} settingsLanguage
+ * @param {string | null | undefined} deviceLanguage
+ * @returns {string}
+ */
+export function resolveLanguage(settingsLanguage, deviceLanguage) {
+  return [settingsLanguage, deviceLanguage].find((code) => code in LOCALES) ?? DEFAULT_LANGUAGE;
+}
