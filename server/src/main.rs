@@ -1,0 +1,3 @@
+fn main() {
+    print!("{}", registra_server::openapi::render_document());
+}
