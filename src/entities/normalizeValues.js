@@ -1,0 +1,40 @@
+import { sanitizeText } from '../utils/text';
+import { getFieldDefinition } from './index';
+
+const HEX_INPUT_PATTERN = /^#?([0-9A-F]{3}|[0-9A-F]{6})$/;
+
+/**
+ * Converts a pasted color (no #, lower case, spaces, three digits) to `#RRGGBB`.
+ * @param {string} text
+ * @returns {string} `text` unchanged when it is not a color, so that validation reports it.
+ */
+export function normalizeHex(text) {
+  const digits = text.replace(/\s/g, '').toUpperCase().match(HEX_INPUT_PATTERN)?.[1];
+  if (!digits) return text;
+  return `#${digits.length === 3 ? digits.replace(/./g, '$&$&') : digits}`;
+}
+
+function normalizeValue(kind, value) {
+  if (value === undefined || value === null) return kind === 'switch' ? false : null;
+  if (typeof value !== 'string') return value;
+  const text = sanitizeText(value);
+  if (text === '') return null;
+  return kind === 'hex' ? normalizeHex(text) : text;
+}
+
+/**
+ * Returns `values` in the form in which they are compared and stored, with the same keys.
+ * @param {string} entityType
+ * @param {import('./types').RecordValues} values
+ * @returns {import('./types').RecordValues}
+ */
+export function normalizeValues(entityType, values) {
+  const normalizedValues = {};
+  for (const name of Object.keys(values)) {
+    normalizedValues[name] = normalizeValue(
+      getFieldDefinition(entityType, name)?.kind,
+      values[name],
+    );
+  }
+  return normalizedValues;
+}
