@@ -3,6 +3,11 @@ export const MAX_KEYS_PER_CALL = 999;
 /** Android's cursor window: a larger value is written but cannot be read back. */
 export const MAX_VALUE_BYTES = 2 * 1024 * 1024;
 
+/** On a phone, a storage's name is the name of its directory and database file. */
+function assertName(name) {
+  if (!/^[\w.-]{1,200}$/.test(name)) throw new Error(`Storage name "${name}" is not a file name`);
+}
+
 function assertKeyCount(keys) {
   if (keys.length > MAX_KEYS_PER_CALL) {
     throw new Error(`Storage call has ${keys.length} keys; the limit is ${MAX_KEYS_PER_CALL}`);
@@ -43,6 +48,7 @@ export function createFakeStorage() {
   return {
     /** @param {string} name */
     createStorage(name) {
+      assertName(name);
       const entries = getEntries(name);
       return {
         async getMany(keys) {
