@@ -14,8 +14,16 @@ export function normalizeHex(text) {
   return `#${digits.length === 3 ? digits.replace(/./g, '$&$&') : digits}`;
 }
 
+/**
+ * @param {import('./types').FieldKind | undefined} kind
+ * @returns {false | null} What a field of `kind` stores when it has no value.
+ */
+export function getEmptyValue(kind) {
+  return kind === 'switch' ? false : null;
+}
+
 function normalizeValue(kind, value) {
-  if (value === undefined || value === null) return kind === 'switch' ? false : null;
+  if (value === undefined || value === null) return getEmptyValue(kind);
   if (typeof value !== 'string') return value;
   const text = sanitizeText(value);
   if (text === '') return null;

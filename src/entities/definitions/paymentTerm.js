@@ -26,7 +26,7 @@ export const paymentTerm = {
     return [t('entities.paymentTerm.discountAndDue', { percent, count: discountDays, daysDue })];
   },
   validateRules: ({ daysDue, discountDays }) =>
-    daysDue !== null && discountDays > daysDue
+    daysDue !== null && discountDays !== null && discountDays > daysDue
       ? { discountDays: { code: 'discount_after_due' } }
       : {},
 };

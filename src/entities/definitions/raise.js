@@ -1,6 +1,7 @@
+import fieldLimits from '../../api/generated/fieldLimits.json';
 import { TINTS } from '../tints';
 
-export const MAX_RAISE_PERCENT = 500;
+const MAX_RAISE_PERCENT = fieldLimits.raise.value.maxPercent;
 
 function formatHours({ fromTime, toTime }, { t, formatters }) {
   if (fromTime && toTime) return formatters.formatTimeRange(fromTime, toTime);

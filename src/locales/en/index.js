@@ -5,9 +5,12 @@ import commonTexts from './common.json';
 import customersTexts from './customers.json';
 import dashboardTexts from './dashboard.json';
 import documentsTexts from './documents.json';
+import entitiesTexts from './entities.json';
+import errorsTexts from './errors.json';
 import helpTexts from './help.json';
 import homeTexts from './home.json';
 import importTexts from './import.json';
+import recordsTexts from './records.json';
 import reportsTexts from './reports.json';
 import settingsTexts from './settings.json';
 import syncTexts from './sync.json';
@@ -19,9 +22,11 @@ import colorsTopics from './help/colors.json';
 import customersTopics from './help/customers.json';
 import dashboardTopics from './help/dashboard.json';
 import documentsTopics from './help/documents.json';
+import entitiesTopics from './help/entities.json';
 import helpTopics from './help/help.json';
 import homeTopics from './help/home.json';
 import importTopics from './help/import.json';
+import recordsTopics from './help/records.json';
 import reportsTopics from './help/reports.json';
 import settingsTopics from './help/settings.json';
 import syncTopics from './help/sync.json';
@@ -35,9 +40,12 @@ export const texts = {
   customers: customersTexts,
   dashboard: dashboardTexts,
   documents: documentsTexts,
+  entities: entitiesTexts,
+  errors: errorsTexts,
   help: helpTexts,
   home: homeTexts,
   import: importTexts,
+  records: recordsTexts,
   reports: reportsTexts,
   settings: settingsTexts,
   sync: syncTexts,
@@ -51,9 +59,11 @@ export const topicFiles = [
   customersTopics,
   dashboardTopics,
   documentsTopics,
+  entitiesTopics,
   helpTopics,
   homeTopics,
   importTopics,
+  recordsTopics,
   reportsTopics,
   settingsTopics,
   syncTopics,
