@@ -1,0 +1,39 @@
+import { createRetryItem, isFailed, removeItems, replaceItem } from '../sync/outbox';
+import { runTransaction } from '../sync/transaction';
+
+/** @typedef {import('./workspaceClient').WorkspaceClient} WorkspaceClient */
+/** @typedef {import('../stores/recordRow').OutboxItem['change']} Change */
+
+/**
+ * Removes a failed change. Discarding a create also removes the record's other failed changes,
+ * which have no record to apply to.
+ *
+ * @param {WorkspaceClient} client
+ * @param {Change} change
+ * @returns {Promise<void>}
+ */
+export function discardChange(client, change) {
+  const isDiscarded = (item) =>
+    isFailed(item) && (change.action === 'create' || item.change.id === change.id);
+  return runTransaction(client, (transaction) => removeItems(transaction, change, isDiscarded));
+}
+
+/**
+ * Sends a failed change again as it is, for when its cause was removed elsewhere. It counts as a
+ * fix, so changes that failed because of it follow.
+ *
+ * @param {WorkspaceClient} client
+ * @param {Change} change
+ * @returns {Promise<void>}
+ */
+export function retryChange(client, change) {
+  return runTransaction(client, (transaction) => {
+    const { items } = transaction.getRow(change.entityType, change.entityId);
+    const item = items.filter(isFailed).find((candidate) => candidate.change.id === change.id);
+    if (!item) return;
+    replaceItem(transaction, {
+      ...createRetryItem(item, client.adapters.createUuid()),
+      isFix: true,
+    });
+  });
+}

@@ -1,0 +1,43 @@
+import { getEntityDefinition } from '../entities';
+
+/** @typedef {Record<string, string | number | boolean | null>} Values */
+
+function listFieldNames(entityType) {
+  return [...getEntityDefinition(entityType).fields.map((field) => field.name), 'active'];
+}
+
+/**
+ * Returns the editable fields of `record` that have a value.
+ *
+ * @param {string} entityType
+ * @param {Values} record
+ * @returns {Values}
+ */
+export function getFilledValues(entityType, record) {
+  const values = {};
+  for (const name of listFieldNames(entityType)) {
+    if (record[name] !== null && record[name] !== undefined) values[name] = record[name];
+  }
+  return values;
+}
+
+/**
+ * Returns the editable fields, `deleted` included, in which two versions of a record differ.
+ *
+ * @param {string} entityType
+ * @param {Values} oldRecord
+ * @param {Values} newRecord
+ * @returns {{ oldValues: Values, newValues: Values }}
+ */
+export function diffValues(entityType, oldRecord, newRecord) {
+  const oldValues = {};
+  const newValues = {};
+  for (const name of [...listFieldNames(entityType), 'deleted']) {
+    const oldValue = oldRecord[name] ?? null;
+    const newValue = newRecord[name] ?? null;
+    if (oldValue === newValue) continue;
+    oldValues[name] = oldValue;
+    newValues[name] = newValue;
+  }
+  return { oldValues, newValues };
+}

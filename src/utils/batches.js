@@ -1,0 +1,13 @@
+/**
+ * @template T
+ * @param {T[]} items
+ * @param {number} batchSize
+ * @returns {T[][]}
+ */
+export function splitIntoBatches(items, batchSize) {
+  const batches = [];
+  for (let index = 0; index < items.length; index += batchSize) {
+    batches.push(items.slice(index, index + batchSize));
+  }
+  return batches;
+}
