@@ -45,13 +45,15 @@ function generateValidators(schemas) {
   return `${HEADER}${generateStandaloneCode(ajv, schemaNamesByExport)}\n`;
 }
 
-function extractFieldLimits({ properties, required }) {
+function extractFieldLimits({ properties, required = [] }) {
   return Object.fromEntries(
     Object.entries(properties).map(([fieldName, property]) => [
       fieldName,
       {
         required: required.includes(fieldName),
+        minLength: property.minLength,
         maxLength: property.maxLength,
+        pattern: property.pattern,
         minimum: property.minimum,
         // The largest exact integer bounds the representation; it is not a rule to show to users.
         maximum: property.maximum === Number.MAX_SAFE_INTEGER ? undefined : property.maximum,
@@ -62,10 +64,12 @@ function extractFieldLimits({ properties, required }) {
   );
 }
 
+/** Keys an entity's limits by its entity type, and a request body's by its schema name. */
 function generateFieldLimits(schemas) {
-  const entries = schemas.EntityType.enum.map((entityType) => [
-    entityType,
-    extractFieldLimits(schemas[getSchemaName(entityType)]),
+  const requestNames = Object.keys(schemas).filter((name) => name.endsWith('Request'));
+  const entries = [...schemas.EntityType.enum, ...requestNames].map((key) => [
+    key,
+    extractFieldLimits(schemas[getSchemaName(key)]),
   ]);
   return `${JSON.stringify(Object.fromEntries(entries), null, 2)}\n`;
 }
