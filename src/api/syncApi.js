@@ -1,10 +1,21 @@
 import { ApiError } from './ApiError';
+import { validatePulledRecord } from './generated/validators.cjs';
 
 /** @typedef {import('./generated/types').components['schemas']} Schemas */
 
 function requireArray(body, key) {
   if (!Array.isArray(body?.[key])) {
     throw new ApiError({ code: 'offline', message: `The response has no "${key}" array` });
+  }
+}
+
+function requireValidRecord(record) {
+  if (!validatePulledRecord(record)) {
+    const [{ instancePath, message }] = validatePulledRecord.errors;
+    throw new ApiError({
+      code: 'invalid_response',
+      message: `Pulled record ${record?.id}${instancePath} ${message}`,
+    });
   }
 }
 
@@ -28,5 +39,6 @@ export async function fetchPage(api, cursor) {
   const { data } = await api.get('/sync/pull', { params: { since: cursor } });
   requireArray(data, 'records');
   requireArray(data, 'auditEntries');
+  data.records.forEach(requireValidRecord);
   return data;
 }

@@ -1,4 +1,4 @@
-import { getEntityDefinition } from '../entities';
+import { getEntityDefinition, getRecordLabel } from '../entities';
 import { createSearchText, createSortKey } from '../utils/text';
 
 /**
@@ -88,7 +88,7 @@ export function createRow(confirmed, items) {
     confirmed,
     items,
     record,
-    sortKey: createSortKey(definition.getLabel(record)),
+    sortKey: createSortKey(getRecordLabel(record)),
     searchText: createSearchText(definition.searchFields.map((name) => record[name])),
   };
 }
