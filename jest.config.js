@@ -16,5 +16,13 @@ module.exports = {
       testMatch: ['<rootDir>/src/**/*.test.js'],
       testPathIgnorePatterns: [`<rootDir>/src/(${LOGIC_DIRECTORIES})/`],
     },
+    {
+      displayName: 'sync',
+      testEnvironment: 'node',
+      roots: ['<rootDir>/src', '<rootDir>/test'],
+      testMatch: ['<rootDir>/test/sync/**/*.test.js'],
+      globalSetup: '<rootDir>/test/support/startSharedBackend.js',
+      globalTeardown: '<rootDir>/test/support/stopSharedBackend.js',
+    },
   ],
 };
