@@ -5,6 +5,7 @@ import { createLinks } from './links';
 import { locale } from './locale';
 import { network } from './network';
 import { getPreviewSettings } from './previewSettings';
+import { screenReader } from './screenReader';
 import { secureStore } from './secureStore';
 import { createStorage } from './storage';
 
@@ -21,6 +22,7 @@ export function createBrowserAdapters() {
     locale,
     links: createLinks(),
     haptics,
+    screenReader,
     deviceName: 'Browser preview',
     defaultServerUrl: getPreviewSettings().serverUrl,
     DateTimePicker: BrowserDateTimePicker,

@@ -9,6 +9,7 @@ import { IosDateTimePicker } from './IosDateTimePicker';
 import { links } from './links';
 import { locale } from './locale';
 import { network } from './network';
+import { screenReader } from './screenReader';
 import { secureStore } from './secureStore';
 import { createStorage } from './storage';
 
@@ -51,6 +52,7 @@ import { createStorage } from './storage';
  *   openSettings: () => Promise<void>,
  * }} links
  * @property {{ notifySuccess: () => void, notifyError: () => void, notifySelection: () => void }} haptics
+ * @property {{ focusView: (view: import('react-native').View) => void }} screenReader
  * @property {string | null} deviceName
  * @property {string} defaultServerUrl empty when the build names no server
  * @property {import('react').ComponentType<DateTimePickerProps>} DateTimePicker open while mounted
@@ -69,6 +71,7 @@ export function createPhoneAdapters() {
     locale,
     links,
     haptics,
+    screenReader,
     deviceName: modelName,
     defaultServerUrl: process.env.EXPO_PUBLIC_API_URL ?? '',
     DateTimePicker: Platform.select({ android: AndroidDateTimePicker, ios: IosDateTimePicker }),

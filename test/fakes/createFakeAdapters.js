@@ -127,6 +127,7 @@ export function createFakeAdapters(overrides = {}) {
   const network = createEmitter();
   const appState = createEmitter();
   const webSockets = [];
+  const focusedViews = [];
 
   return {
     storage,
@@ -145,6 +146,7 @@ export function createFakeAdapters(overrides = {}) {
     locale: createFakeLocale(),
     links: createFakeLinks(),
     haptics: createFakeHaptics(),
+    screenReader: { focusedViews, focusView: (view) => void focusedViews.push(view) },
     deviceName: 'Test phone',
     defaultServerUrl: 'http://127.0.0.1:8080',
     DateTimePicker: FakeDateTimePicker,
