@@ -12,6 +12,7 @@ module.exports = {
       displayName: 'screens',
       preset: 'jest-expo',
       resolver: 'react-native-worklets/jest/resolver',
+      setupFilesAfterEnv: ['<rootDir>/test/setupScreens.js'],
       roots: ['<rootDir>/src', '<rootDir>/test'],
       testMatch: ['<rootDir>/src/**/*.test.js'],
       testPathIgnorePatterns: [`<rootDir>/src/(${LOGIC_DIRECTORIES})/`],

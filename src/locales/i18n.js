@@ -56,3 +56,12 @@ export function createTranslator(language) {
 export function resolveLanguage(settingsLanguage, deviceLanguage) {
   return [settingsLanguage, deviceLanguage].find((code) => code in LOCALES) ?? DEFAULT_LANGUAGE;
 }
+
+/**
+ * @param {string} topicId
+ * @param {import('i18next').TFunction} t
+ * @returns {string}
+ */
+export function getTopicTitle(topicId, t) {
+  return t(`${topicId}.title`, { ns: TOPICS_NAMESPACE });
+}

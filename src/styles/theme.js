@@ -33,7 +33,7 @@ export const darkTheme = {
   ...lightTheme,
   isDark: true,
   colors: darkColors,
-  shadows: { ...shadows, card: undefined },
+  shadows: { ...shadows, card: undefined, cardBottomEdge: undefined },
 };
 
 /**

@@ -106,6 +106,10 @@ export const radii = { tag: 6, field: 12, card: 16, header: 24, sheet: 28, full:
 export const sizes = {
   touchTarget: 48,
   maxContentWidth: 680,
+  maxFontScale: 2,
+  scrollFadeHeight: 44,
+  /** Left inset of a divider between rows that have an avatar. */
+  rowDividerInset: 68,
   /** Bottom padding that keeps a list's last row clear of the Fab. */
   listBottomPadding: 96,
 };
@@ -113,6 +117,7 @@ export const sizes = {
 /** Values for the `boxShadow` style property. */
 export const shadows = {
   card: '0px 1px 3px rgba(15, 29, 51, 0.08)',
+  cardBottomEdge: '0px 2px 2px -1px rgba(15, 29, 51, 0.08)',
   fab: '0px 6px 16px rgba(15, 29, 51, 0.28)',
   sheet: '0px -4px 24px rgba(15, 29, 51, 0.16)',
 };

@@ -1,1 +1,3 @@
-export const routes = [];
+import { HelpScreen } from './HelpScreen';
+
+export const routes = [{ name: 'Help', component: HelpScreen, helpTopic: 'help.help' }];

@@ -1,0 +1,57 @@
+import { ScrollView, View } from 'react-native';
+
+import { createThemedStyles } from '../styles/createThemedStyles';
+import { AppText } from './AppText';
+import { HelpButton } from './HelpButton';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+/**
+ * A horizontally scrolling row of `FilterChip`s between the header and a list.
+ * @param {object} props
+ * @param {{ label: string, accessibilityLabel: string, onPress: () => void }} [props.sort]
+ * @param {string} [props.helpTopic]
+ */
+export function FilterBar({ sort, helpTopic, children }) {
+  const styles = useStyles();
+
+  return (
+    <View style={styles.bar}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.chips}
+      >
+        {children}
+      </ScrollView>
+      {sort && (
+        <Touchable
+          aria-label={sort.accessibilityLabel}
+          onPress={sort.onPress}
+          style={[styles.sort, !helpTopic && styles.sortAtEdge]}
+        >
+          <Icon name="swap-vertical" size={18} />
+          <AppText variant="bodySmall" weight="medium" color="textSecondary">
+            {sort.label}
+          </AppText>
+        </Touchable>
+      )}
+      {helpTopic && <HelpButton topic={helpTopic} />}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ sizes, spacing }) => ({
+  bar: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.xs },
+  chips: { alignItems: 'center', paddingLeft: spacing.md, paddingRight: spacing.xs },
+  sort: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingLeft: spacing.xs,
+  },
+  sortAtEdge: { paddingRight: spacing.lg },
+}));

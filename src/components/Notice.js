@@ -1,0 +1,83 @@
+import { View } from 'react-native';
+
+import { createThemedStyles } from '../styles/createThemedStyles';
+import { getToneColors } from '../styles/theme';
+import { useTheme } from '../styles/useTheme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+const TONE_ICONS = {
+  neutral: 'information-outline',
+  primary: 'information-outline',
+  success: 'check-circle',
+  warning: 'alert',
+  error: 'alert-circle',
+};
+
+/**
+ * An inline message. Screen readers announce it when it appears.
+ * @param {object} props
+ * @param {import('../styles/theme').Tone} [props.tone]
+ * @param {string} [props.title]
+ * @param {string} [props.message]
+ * @param {string} [props.icon] Replaces the icon of `tone`.
+ * @param {import('react').ReactNode} [props.leading] Replaces the icon altogether.
+ * @param {{ label: string, onPress: () => void }} [props.action]
+ */
+export function Notice({
+  tone = 'primary',
+  title,
+  message,
+  icon = TONE_ICONS[tone],
+  leading,
+  action,
+  style,
+}) {
+  const styles = useStyles();
+  const { label: accentColor, fill } = getToneColors(tone, useTheme());
+
+  return (
+    <View style={[styles.notice, { backgroundColor: fill }, style]}>
+      {leading ?? <Icon name={icon} color={accentColor} />}
+      <View
+        accessible
+        role={tone === 'error' ? 'alert' : undefined}
+        aria-live="polite"
+        style={styles.texts}
+      >
+        {Boolean(title) && (
+          <AppText variant="bodySmall" weight="semibold" color={accentColor}>
+            {title}
+          </AppText>
+        )}
+        {Boolean(message) && <AppText variant="bodySmall">{message}</AppText>}
+      </View>
+      {action && (
+        <Touchable onPress={action.onPress} style={styles.action}>
+          <AppText variant="label" color={accentColor} align="right" numberOfLines={2}>
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ radii, sizes, spacing }) => ({
+  notice: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.field,
+  },
+  texts: { flex: 1, paddingVertical: 10 },
+  action: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    maxWidth: '38%',
+    justifyContent: 'center',
+  },
+}));

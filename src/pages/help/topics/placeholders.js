@@ -1,0 +1,31 @@
+import fieldLimits from '../../../api/generated/fieldLimits.json';
+import { getCurrencyDecimals } from '../../../utils/money';
+
+const PLACEHOLDER_PATTERN = /\{\{(money|percent|number|date|time|limit):([^}]+)\}\}/g;
+
+const FORMAT_BY_KIND = {
+  money: (majorUnits, { formatMoney, currencyCode }) =>
+    formatMoney(Math.round(Number(majorUnits) * 10 ** getCurrencyDecimals(currencyCode))),
+  percent: (percent, { formatPercent }) => formatPercent(Number(percent)),
+  number: (value, { formatNumber }) => formatNumber(Number(value)),
+  date: (calendarDate, { formatDate }) => formatDate(calendarDate),
+  time: (time, { formatTime }) => formatTime(time),
+  limit(path, { formatNumber }) {
+    const [schemaName, fieldName, limitName] = path.split('.');
+    return formatNumber(fieldLimits[schemaName][fieldName][limitName]);
+  },
+};
+
+/**
+ * Replaces placeholders such as `{{money:40}}`, `{{time:19:00}}` and
+ * `{{limit:taxCode.ratePercent.maximum}}`. They hold their own value, which i18next's
+ * interpolation cannot express.
+ * @param {string} text
+ * @param {import('../../../utils/formatters').Formatters} formatters
+ * @returns {string}
+ */
+export function formatPlaceholders(text, formatters) {
+  return text.replace(PLACEHOLDER_PATTERN, (_match, kind, value) =>
+    FORMAT_BY_KIND[kind](value, formatters),
+  );
+}

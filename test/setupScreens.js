@@ -1,0 +1,20 @@
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// Reanimated's mock finishes an animation at once. Calling back synchronously too keeps the
+// resulting state update inside the `act` scope that started the animation.
+jest.mock('react-native-worklets', () => ({
+  ...require('react-native-worklets/src/mock'),
+  scheduleOnRN: (callback, ...parameters) => callback(...parameters),
+}));
+
+// `App` loads the icon font before the first render. Screens rendered without it must not load it.
+require('@react-native-vector-icons/common').setDynamicLoadingEnabled(false);
