@@ -1,28 +1,37 @@
-use aide::axum::ApiRouter;
-use aide::openapi::OpenApi;
+use aide::openapi::{OpenApi, SecurityScheme};
+use axum::Json;
 use strum::IntoEnumIterator;
 
-use crate::models::change::Change;
+use crate::middleware::authentication::SECURITY_SCHEME;
 use crate::models::entities::EntityType;
 use crate::models::error::ErrorResponse;
-use crate::models::sync::{PullResponse, PushRequest, PushResponse};
-use crate::models::workspace::CreateWorkspaceRequest;
+use crate::models::sync::{LiveCredentials, LiveNotification};
+use crate::routes;
 
 /// Returns the text of `openapi.json`.
 pub fn render_document() -> String {
+    let router = routes::build_router();
+    // No route's body refers to these schemas, so aide would leave them out.
     aide::generate::in_context(|context| {
         for entity_type in EntityType::iter() {
             (entity_type.definition().register_schema)(&mut context.schema);
         }
-        context.schema.subschema_for::<PushRequest<Change>>();
-        context.schema.subschema_for::<PushResponse>();
-        context.schema.subschema_for::<PullResponse>();
-        context.schema.subschema_for::<ErrorResponse>();
-        context.schema.subschema_for::<CreateWorkspaceRequest>();
+        context.schema.subschema_for::<LiveCredentials>();
+        context.schema.subschema_for::<LiveNotification>();
     });
+    let bearer_scheme = SecurityScheme::Http {
+        scheme: "bearer".to_owned(),
+        bearer_format: None,
+        description: Some("A session token or, for sync and files, an app token.".to_owned()),
+        extensions: Default::default(),
+    };
+
     let mut document = OpenApi::default();
-    let _ = ApiRouter::<()>::new().finish_api_with(&mut document, |api| {
-        api.title("Registra API").version(env!("CARGO_PKG_VERSION"))
+    let _router = router.finish_api_with(&mut document, |api| {
+        api.title("Registra API")
+            .version(env!("CARGO_PKG_VERSION"))
+            .security_scheme(SECURITY_SCHEME, bearer_scheme)
+            .default_response::<Json<ErrorResponse>>()
     });
     serde_json::to_string_pretty(&document).expect("the document has only string keys") + "\n"
 }

@@ -67,12 +67,17 @@ impl AuditEntry {
         // An empty hash is left out of the JSON.
         self.hash.clear();
         let canonical_json = serde_jcs::to_vec(self)?;
-        let digest = Sha256::new_with_prefix(previous_hash)
-            .chain_update(canonical_json)
-            .finalize();
+        let digest = Sha256::new_with_prefix(previous_hash).chain_update(canonical_json).finalize();
         self.hash = hex::encode(digest);
         Ok(())
     }
+}
+
+/// Identifies an entry and, through its hash, all the entries before it.
+#[derive(Debug, Default, PartialEq, Eq)]
+pub struct ChainLink {
+    pub sequence: i64,
+    pub hash: String,
 }
 
 /// The newest position of a workspace's audit trail, as the workspace row holds it.
@@ -85,15 +90,17 @@ pub struct TrailHead {
 }
 
 impl TrailHead {
+    pub fn new(sequence: i64, hash: String, last_received_at: Timestamp) -> Self {
+        Self { sequence, hash, server_time: Timestamp::now().max(last_received_at) }
+    }
+
     pub fn next_sequence(&self) -> i64 {
         self.sequence + 1
     }
 
     /// Hashes `entry` onto the chain and makes it the head.
     pub fn append_entry(&mut self, mut entry: AuditEntry) -> AuditEntry {
-        entry
-            .update_hash(&self.hash)
-            .expect("validated values have a canonical JSON form");
+        entry.update_hash(&self.hash).expect("validated values have a canonical JSON form");
         self.sequence = entry.sequence;
         self.hash.clone_from(&entry.hash);
         entry
@@ -130,9 +137,7 @@ pub struct Conflict {
 pub fn select_applied_values(new_values: &Fields, conflicts: &Conflicts) -> Fields {
     let mut applied_values = new_values.clone();
     applied_values.retain(|field, _| {
-        conflicts
-            .get(field)
-            .is_none_or(|conflict| conflict.outcome == ConflictOutcome::Applied)
+        conflicts.get(field).is_none_or(|conflict| conflict.outcome == ConflictOutcome::Applied)
     });
     applied_values
 }

@@ -41,11 +41,7 @@ pub struct ErrorDetail {
 
 impl ErrorDetail {
     pub fn new(code: ErrorCode, message: impl Into<String>) -> Self {
-        Self {
-            code,
-            message: message.into(),
-            field: None,
-        }
+        Self { code, message: message.into(), field: None }
     }
 
     pub fn forbidden(message: &str) -> Self {
@@ -56,9 +52,7 @@ impl ErrorDetail {
     /// input, which may hold NUL, so it is neither stored nor echoed.
     pub fn invalid_field(field: &str, problem: &str) -> Self {
         let is_identifier = (1..=MAX_FIELD_NAME_LENGTH).contains(&field.len())
-            && field
-                .bytes()
-                .all(|byte| byte.is_ascii_alphanumeric() || byte == b'_');
+            && field.bytes().all(|byte| byte.is_ascii_alphanumeric() || byte == b'_');
         if is_identifier {
             Self::new(ErrorCode::InvalidField, format!("{field} {problem}")).with_field(field)
         } else {
@@ -67,10 +61,7 @@ impl ErrorDetail {
     }
 
     pub fn with_field(self, field: &str) -> Self {
-        Self {
-            field: Some(field.to_owned()),
-            ..self
-        }
+        Self { field: Some(field.to_owned()), ..self }
     }
 }
 

@@ -45,16 +45,8 @@ pub type ChangeOutcome = Result<(), ErrorDetail>;
 
 impl ChangeResult {
     pub fn new(id: Option<Uuid>, outcome: ChangeOutcome) -> Self {
-        let status = if outcome.is_ok() {
-            ChangeStatus::Accepted
-        } else {
-            ChangeStatus::Rejected
-        };
-        Self {
-            id,
-            status,
-            error: outcome.err(),
-        }
+        let status = if outcome.is_ok() { ChangeStatus::Accepted } else { ChangeStatus::Rejected };
+        Self { id, status, error: outcome.err() }
     }
 }
 

@@ -15,18 +15,12 @@ pub fn deserialize_model<'de, T: Deserialize<'de>>(
     serde_path_to_error::deserialize(deserializer).map_err(|error| {
         // The path of a missing field ends at its parent; only serde's message names the field.
         let message = error.inner().to_string();
-        let missing_field = message
-            .strip_prefix("missing field `")
-            .and_then(|rest| rest.split('`').next());
+        let missing_field =
+            message.strip_prefix("missing field `").and_then(|rest| rest.split('`').next());
         if let Some(field) = missing_field {
             return ErrorDetail::invalid_field(field, "is required");
         }
-        let field = error
-            .path()
-            .iter()
-            .next_back()
-            .map(ToString::to_string)
-            .unwrap_or_default();
+        let field = error.path().iter().next_back().map(ToString::to_string).unwrap_or_default();
         ErrorDetail::invalid_field(&field, "has the wrong type or an unsupported value")
     })
 }
@@ -39,37 +33,22 @@ pub fn validate_model(model: &impl Validate) -> Result<(), ErrorDetail> {
             .into_iter()
             .min_by(|left, right| left.0.cmp(&right.0))
             .expect("models have only field-level rules");
-        ErrorDetail::invalid_field(
-            &field.to_lower_camel_case(),
-            &describe_error(&field_errors[0]),
-        )
+        ErrorDetail::invalid_field(&field.to_lower_camel_case(), &describe_error(&field_errors[0]))
     })
 }
 
 fn describe_error(error: &ValidationError) -> String {
-    match (
-        error.code.as_ref(),
-        error.params.get("min"),
-        error.params.get("max"),
-    ) {
+    match (error.code.as_ref(), error.params.get("min"), error.params.get("max")) {
         ("length", Some(min), Some(max)) => format!("must have {min} to {max} characters"),
         ("length", None, Some(max)) => format!("must have at most {max} characters"),
         ("range", Some(min), Some(max)) => format!("must be between {min} and {max}"),
-        _ => error
-            .message
-            .as_deref()
-            .unwrap_or("has an invalid format")
-            .to_owned(),
+        _ => error.message.as_deref().unwrap_or("has an invalid format").to_owned(),
     }
 }
 
 /// The result of a custom rule: `problem` completes a sentence that starts with the field name.
 pub fn check_rule(is_valid: bool, problem: &'static str) -> Result<(), ValidationError> {
-    if is_valid {
-        Ok(())
-    } else {
-        Err(ValidationError::new("custom").with_message(problem.into()))
-    }
+    if is_valid { Ok(()) } else { Err(ValidationError::new("custom").with_message(problem.into())) }
 }
 
 pub fn validate_calendar_date(date: &str) -> Result<(), ValidationError> {
@@ -84,8 +63,5 @@ pub fn validate_percent_decimals(value: f64) -> Result<(), ValidationError> {
 
 /// For text that is written to a mail header or a `text` column.
 pub fn validate_single_line(text: &str) -> Result<(), ValidationError> {
-    check_rule(
-        !text.contains(char::is_control),
-        "must not contain control characters",
-    )
+    check_rule(!text.contains(char::is_control), "must not contain control characters")
 }

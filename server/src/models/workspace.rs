@@ -16,7 +16,7 @@ pub enum Role {
 }
 
 /// A workspace, with the caller's role and display name in it.
-#[derive(Debug, Serialize, JsonSchema)]
+#[derive(Debug, Clone, Serialize, JsonSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct WorkspaceSummary {
     pub id: Uuid,

@@ -96,10 +96,8 @@ pub struct Employee {
 }
 
 impl Entity for Employee {
-    const REFERENCES: &[(&str, EntityType)] = &[
-        ("categoryId", EntityType::EmployeeCategory),
-        ("colorId", EntityType::Color),
-    ];
+    const REFERENCES: &[(&str, EntityType)] =
+        &[("categoryId", EntityType::EmployeeCategory), ("colorId", EntityType::Color)];
     const LABEL_FIELDS: &[&str] = &["firstName", "lastName"];
 }
 

@@ -51,15 +51,10 @@ fn validate_fields<T: Entity>(fields: &Fields) -> Result<(), ErrorDetail> {
 }
 
 fn read_default_fields(schema: &Schema) -> Fields {
-    let properties = schema.as_value()["properties"]
-        .as_object()
-        .expect("an entity is a struct");
+    let properties = schema.as_value()["properties"].as_object().expect("an entity is a struct");
     properties
         .iter()
         .map(|(field, property)| (field.clone(), property["default"].clone()))
-        .chain([
-            (ACTIVE.to_owned(), true.into()),
-            (DELETED.to_owned(), false.into()),
-        ])
+        .chain([(ACTIVE.to_owned(), true.into()), (DELETED.to_owned(), false.into())])
         .collect()
 }

@@ -13,7 +13,7 @@ use std::sync::LazyLock;
 
 use schemars::JsonSchema;
 use serde::{Deserialize, Serialize};
-use strum::{EnumIter, IntoEnumIterator, IntoStaticStr};
+use strum::{EnumIter, EnumString, IntoEnumIterator, IntoStaticStr};
 
 pub use definition::EntityDefinition;
 
@@ -30,6 +30,7 @@ pub use definition::EntityDefinition;
     Deserialize,
     JsonSchema,
     EnumIter,
+    EnumString,
     IntoStaticStr,
     sqlx::Type,
 )]
@@ -58,9 +59,7 @@ pub enum EntityType {
 }
 
 static DEFINITIONS: LazyLock<BTreeMap<EntityType, EntityDefinition>> = LazyLock::new(|| {
-    EntityType::iter()
-        .map(|entity_type| (entity_type, build_definition(entity_type)))
-        .collect()
+    EntityType::iter().map(|entity_type| (entity_type, build_definition(entity_type))).collect()
 });
 
 impl EntityType {

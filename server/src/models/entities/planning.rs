@@ -29,10 +29,8 @@ pub struct Activity {
 }
 
 impl Entity for Activity {
-    const REFERENCES: &[(&str, EntityType)] = &[
-        ("taxCodeId", EntityType::TaxCode),
-        ("colorId", EntityType::Color),
-    ];
+    const REFERENCES: &[(&str, EntityType)] =
+        &[("taxCodeId", EntityType::TaxCode), ("colorId", EntityType::Color)];
 }
 
 #[derive(Debug, Deserialize, Validate, JsonSchema)]

@@ -31,10 +31,7 @@ pub struct PaymentTerm {
 impl Entity for PaymentTerm {
     fn validate_cross_field_rules(&self) -> Result<(), ErrorDetail> {
         if self.discount_days.is_some_and(|days| days > self.days_due) {
-            return Err(ErrorDetail::invalid_field(
-                "discountDays",
-                "must be at most daysDue",
-            ));
+            return Err(ErrorDetail::invalid_field("discountDays", "must be at most daysDue"));
         }
         Ok(())
     }
@@ -100,10 +97,9 @@ impl Entity for Raise {
                     &format!("must be between 0 and {MAX_RAISE_PERCENT} when type is percent"),
                 ))
             }
-            RaiseType::Amount if self.value.fract() != 0.0 => Err(ErrorDetail::invalid_field(
-                "value",
-                "must be an integer when type is amount",
-            )),
+            RaiseType::Amount if self.value.fract() != 0.0 => {
+                Err(ErrorDetail::invalid_field("value", "must be an integer when type is amount"))
+            }
             _ => Ok(()),
         }
     }

@@ -86,8 +86,5 @@ impl Entity for Settings {
 }
 
 fn validate_history_months(months: i64) -> Result<(), ValidationError> {
-    check_rule(
-        HISTORY_MONTHS.contains(&Some(months)),
-        "must be 3, 6, 12, 24 or null",
-    )
+    check_rule(HISTORY_MONTHS.contains(&Some(months)), "must be 3, 6, 12, 24 or null")
 }

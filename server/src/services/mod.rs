@@ -1,0 +1,18 @@
+pub mod accounts;
+pub mod app_tokens;
+pub mod authentication;
+pub mod cleanup;
+pub mod files;
+pub mod invitations;
+pub mod live;
+pub mod magic_links;
+pub mod mail;
+pub mod members;
+pub mod password_hashing;
+pub mod passwords;
+pub mod rate_limits;
+pub mod secrets;
+pub mod sync;
+mod team_audit;
+pub mod verification;
+pub mod workspaces;
