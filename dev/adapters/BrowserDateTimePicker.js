@@ -1,15 +1,15 @@
 import { format, parse } from 'date-fns';
 import { useRef } from 'react';
-import { useColorScheme } from 'react-native';
 
-import { PickerDialog } from '../../src/platform/PickerDialog';
+import { PickerSheet } from '../../src/platform/PickerSheet';
+import { useTheme } from '../../src/styles/useTheme';
 
 const INPUT_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 
 /** @param {import('../../src/platform/createPhoneAdapters').DateTimePickerProps} props */
-export function BrowserDateTimePicker({ mode, value, onConfirm, ...dialogProps }) {
+export function BrowserDateTimePicker({ mode, value, onConfirm, ...sheetProps }) {
   const inputRef = useRef(null);
-  const colorScheme = useColorScheme();
+  const { colors, radii, spacing, isDark } = useTheme();
 
   function confirmInput() {
     const input = inputRef.current;
@@ -17,16 +17,23 @@ export function BrowserDateTimePicker({ mode, value, onConfirm, ...dialogProps }
   }
 
   return (
-    <PickerDialog {...dialogProps} onConfirm={confirmInput}>
+    <PickerSheet {...sheetProps} onConfirm={confirmInput}>
       <input
         ref={inputRef}
         type={mode}
         required
-        aria-label={dialogProps.title}
+        aria-label={sheetProps.title}
         defaultValue={format(value, INPUT_FORMATS[mode])}
         onKeyDown={(event) => event.key === 'Enter' && confirmInput()}
-        style={{ margin: 24, padding: 12, fontSize: 18, colorScheme }}
+        style={{
+          padding: spacing.lg,
+          border: `1px solid ${colors.fieldBorder}`,
+          borderRadius: radii.field,
+          background: colors.surface,
+          font: '16px system-ui',
+          colorScheme: isDark ? 'dark' : 'light',
+        }}
       />
-    </PickerDialog>
+    </PickerSheet>
   );
 }

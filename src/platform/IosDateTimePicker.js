@@ -2,17 +2,17 @@ import NativeDateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { PickerDialog } from './PickerDialog';
+import { PickerSheet } from './PickerSheet';
 
 /**
  * iOS's wheels report every turn, so the selection is held here until the user confirms it.
  * @param {import('./createPhoneAdapters').DateTimePickerProps} props
  */
-export function IosDateTimePicker({ mode, value, onConfirm, ...dialogProps }) {
+export function IosDateTimePicker({ mode, value, onConfirm, ...sheetProps }) {
   const [selectedDate, setSelectedDate] = useState(value);
 
   return (
-    <PickerDialog {...dialogProps} onConfirm={() => onConfirm(selectedDate)}>
+    <PickerSheet {...sheetProps} onConfirm={() => onConfirm(selectedDate)}>
       <NativeDateTimePicker
         mode={mode}
         display="spinner"
@@ -20,7 +20,7 @@ export function IosDateTimePicker({ mode, value, onConfirm, ...dialogProps }) {
         onValueChange={(event, date) => setSelectedDate(date)}
         style={styles.picker}
       />
-    </PickerDialog>
+    </PickerSheet>
   );
 }
 
