@@ -1,0 +1,43 @@
+import { saveRecord } from './saveRecord';
+
+/** @typedef {import('./workspaceClient').WorkspaceClient} WorkspaceClient */
+
+export class AdminRequiredError extends Error {
+  /** @param {string} role */
+  constructor(role) {
+    super(`Changing the settings requires the role "admin", not "${role}"`);
+    this.name = 'AdminRequiredError';
+    this.code = 'forbidden';
+  }
+}
+
+/**
+ * Applies the server's rule for settings on the device, so that no change is queued only to fail.
+ * @param {WorkspaceClient} client
+ * @throws {AdminRequiredError}
+ */
+export function assertAdmin(client) {
+  const { role } = client.syncStore.getState().checkpoint.membership;
+  if (role !== 'admin') throw new AdminRequiredError(role);
+}
+
+/**
+ * @param {WorkspaceClient} client
+ * @param {import('./recordValues').Values} values
+ * @returns {import('./saveRecord').Draft}
+ * @throws {AdminRequiredError}
+ */
+export function createSettingsDraft(client, values) {
+  assertAdmin(client);
+  return { entityType: 'settings', id: client.session.workspace.id, values };
+}
+
+/**
+ * @param {WorkspaceClient} client
+ * @param {import('./recordValues').Values} values Only the settings to change.
+ * @returns {Promise<import('../stores/recordRow').EntityRecord>} Rejects like `saveRecord`, or with
+ *   an `AdminRequiredError`.
+ */
+export async function saveSettings(client, values) {
+  return saveRecord(client, createSettingsDraft(client, values));
+}

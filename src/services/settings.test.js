@@ -1,0 +1,27 @@
+import { createTestWorkspace } from '../../test/createTestWorkspace';
+import { listOutboxItems } from '../sync/outbox';
+import { AdminRequiredError, saveSettings } from './settings';
+
+test('a changed setting is queued as one audit entry', async () => {
+  const client = await createTestWorkspace({ settings: { paperSize: 'A4' } });
+
+  await saveSettings(client, { paperSize: 'Letter' });
+
+  expect(listOutboxItems(client).map(({ change }) => change)).toMatchObject([
+    { entityType: 'settings', oldValues: { paperSize: 'A4' }, newValues: { paperSize: 'Letter' } },
+  ]);
+});
+
+test('choosing the current value writes no audit entry', async () => {
+  const client = await createTestWorkspace({ settings: { paperSize: 'A4' } });
+
+  await saveSettings(client, { paperSize: 'A4' });
+
+  expect(listOutboxItems(client)).toEqual([]);
+});
+
+test('an office user cannot change a setting', async () => {
+  const client = await createTestWorkspace({ role: 'user' });
+
+  await expect(saveSettings(client, { paperSize: 'Letter' })).rejects.toThrow(AdminRequiredError);
+});
