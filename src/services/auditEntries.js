@@ -2,6 +2,7 @@ import { createAuditEntryReader, getAuthorId, iterateAuditPages } from '../stora
 import { loadRecords } from '../sync/loadRecords';
 import { listOutboxItems } from '../sync/outbox';
 import { splitIntoBatches } from '../utils/batches';
+import { addStoredUnitValues, addUnsyncedUnitValues } from './audit/unitValues';
 import { getRecord, getRecordOutboxItems } from './queryRecords';
 
 export const AUDIT_PAGE_SIZE = 50;
@@ -10,8 +11,12 @@ export const AUDIT_PAGE_SIZE = 50;
 
 /**
  * A pulled entry, or an outbox item in the same shape, with `sequence: null` and `outboxItem` set.
+ * `unitValues` holds an unchanged field that a changed one is measured in, such as a raise's `type`.
  *
- * @typedef {import('../storage/auditPages').AuditEntry & { outboxItem?: import('../stores/recordRow').OutboxItem }} TrailEntry
+ * @typedef {import('../storage/auditPages').AuditEntry & {
+ *   outboxItem?: import('../stores/recordRow').OutboxItem,
+ *   unitValues?: import('./recordValues').Values,
+ * }} TrailEntry
  */
 
 /**
@@ -25,8 +30,13 @@ export const AUDIT_PAGE_SIZE = 50;
  * @property {(entry: TrailEntry) => boolean} [predicate]
  */
 
-function convertOutboxItem(item) {
-  return {
+/**
+ * @param {WorkspaceClient} client
+ * @param {import('../stores/recordRow').OutboxItem} item
+ * @returns {TrailEntry}
+ */
+export function convertOutboxItem(client, item) {
+  return addUnsyncedUnitValues(client, {
     ...item.change,
     sequence: null,
     userId: item.userId,
@@ -37,7 +47,7 @@ function convertOutboxItem(item) {
     conflicts: {},
     flagged: false,
     outboxItem: item,
-  };
+  });
 }
 
 function overlapsRange({ from, to }, start, end) {
@@ -67,41 +77,79 @@ function matchesSummary(filter, summary) {
 }
 
 /**
- * Yields the entries that match `filter` in batches, newest first: unsynced changes, then the
- * stored trail. A batch can be empty.
+ * Yields the unsynced changes that match `filter` in batches, newest first. Needs loaded records.
  *
  * @param {WorkspaceClient} client
- * @param {{ filter?: AuditFilter, after?: TrailEntry }} [options] `after` continues past that entry.
- * @returns {AsyncGenerator<TrailEntry[]>}
+ * @param {AuditFilter} filter
+ * @returns {Generator<TrailEntry[]>}
  */
-export async function* iterateAuditEntries(client, { filter = {}, after } = {}) {
-  await loadRecords(client);
-  const { auditSequence } = client.syncStore.getState().checkpoint;
-  const isMatch = (entry) => matchesEntry(filter, entry);
-
-  if (!after?.sequence) {
-    const endOrder = after?.outboxItem.order ?? Infinity;
-    const items = listOutboxItems(client).filter((item) => item.order < endOrder);
-    for (const batch of splitIntoBatches(items.reverse(), AUDIT_PAGE_SIZE)) {
-      yield batch.map(convertOutboxItem).filter(isMatch);
-    }
-  }
-
-  const lastSequence = after?.sequence ? after.sequence - 1 : auditSequence;
-  const shouldReadPage = (summary) => matchesSummary(filter, summary);
-  for await (const entries of iterateAuditPages(client.storage, lastSequence, shouldReadPage)) {
-    yield entries.filter(isMatch);
+export function* iterateUnsyncedEntries(client, filter) {
+  for (const items of splitIntoBatches(listOutboxItems(client).reverse(), AUDIT_PAGE_SIZE)) {
+    const entries = items.map((item) => convertOutboxItem(client, item));
+    yield entries.filter((entry) => matchesEntry(filter, entry));
   }
 }
 
 /**
+ * Yields the stored entries up to `lastSequence` that match `filter` in batches, newest first.
+ *
  * @param {WorkspaceClient} client
- * @param {{ filter?: AuditFilter, after?: TrailEntry, limit?: number }} [options]
+ * @param {AuditFilter} filter
+ * @param {number} lastSequence
+ * @returns {AsyncGenerator<TrailEntry[]>}
+ */
+export async function* iterateStoredEntries({ storage }, filter, lastSequence) {
+  const readEntry = createAuditEntryReader(storage);
+  const shouldReadPage = (summary) => matchesSummary(filter, summary);
+  for await (const page of iterateAuditPages(storage, lastSequence, shouldReadPage)) {
+    const entries = await addStoredUnitValues(readEntry, page);
+    yield entries.filter((entry) => matchesEntry(filter, entry));
+  }
+}
+
+/**
+ * Lists the stored entries of a short range that match `filter`, newest first.
+ *
+ * @param {WorkspaceClient} client
+ * @param {AuditFilter} filter
+ * @param {number} firstSequence
+ * @param {number} lastSequence
+ * @returns {Promise<TrailEntry[]>}
+ */
+export async function listStoredEntries({ storage }, filter, firstSequence, lastSequence) {
+  const readEntry = createAuditEntryReader(storage);
+  const storedEntries = [];
+  for (let sequence = lastSequence; sequence >= firstSequence; sequence -= 1) {
+    const entry = await readEntry(sequence);
+    if (entry) storedEntries.push(entry);
+  }
+  const entries = await addStoredUnitValues(readEntry, storedEntries);
+  return entries.filter((entry) => matchesEntry(filter, entry));
+}
+
+/**
+ * Yields the entries that match `filter` in batches, newest first: unsynced changes, then the
+ * stored trail. A batch can be empty.
+ *
+ * @param {WorkspaceClient} client
+ * @param {{ filter?: AuditFilter }} [options]
+ * @returns {AsyncGenerator<TrailEntry[]>}
+ */
+export async function* iterateAuditEntries(client, { filter = {} } = {}) {
+  await loadRecords(client);
+  const { auditSequence } = client.syncStore.getState().checkpoint;
+  yield* iterateUnsyncedEntries(client, filter);
+  yield* iterateStoredEntries(client, filter, auditSequence);
+}
+
+/**
+ * @param {WorkspaceClient} client
+ * @param {{ filter?: AuditFilter, limit?: number }} [options]
  * @returns {Promise<TrailEntry[]>} Newest first; fewer than `limit` at the end of the trail.
  */
-export async function listAuditEntries(client, { filter, after, limit = AUDIT_PAGE_SIZE } = {}) {
+export async function listAuditEntries(client, { filter, limit = AUDIT_PAGE_SIZE } = {}) {
   const entries = [];
-  for await (const batch of iterateAuditEntries(client, { filter, after })) {
+  for await (const batch of iterateAuditEntries(client, { filter })) {
     entries.push(...batch);
     if (entries.length >= limit) break;
   }
@@ -117,28 +165,66 @@ export async function listAuditEntries(client, { filter, after, limit = AUDIT_PA
  */
 export async function listRecordHistory(client, { entityType, id }) {
   await loadRecords(client);
-  const entries = getRecordOutboxItems(client, entityType, id).map(convertOutboxItem).reverse();
+  const unsyncedEntries = getRecordOutboxItems(client, entityType, id)
+    .map((item) => convertOutboxItem(client, item))
+    .reverse();
+
   const readEntry = createAuditEntryReader(client.storage);
+  const storedEntries = [];
   let sequence = getRecord(client, entityType, id)?.sequence;
   while (sequence) {
     const entry = await readEntry(sequence);
-    if (!entry) return { entries, isComplete: false };
-    entries.push(entry);
+    if (!entry) break;
+    storedEntries.push(entry);
     sequence = entry.previousSequence;
   }
-  return { entries, isComplete: true };
+  return {
+    entries: [...unsyncedEntries, ...(await addStoredUnitValues(readEntry, storedEntries))],
+    isComplete: !sequence,
+  };
+}
+
+/** @typedef {{ sequence: number } | { changeId: string, entityType: string, entityId: string }} EntryKey */
+
+/**
+ * @param {TrailEntry} entry
+ * @returns {EntryKey} The key of an unsynced change still finds it after it has synced.
+ */
+export function getEntryKey({ sequence, id, entityType, entityId }) {
+  return sequence ? { sequence } : { changeId: id, entityType, entityId };
 }
 
 /**
- * Finds an entry by `sequence`, or by `changeId` when it was not synced at the time of listing.
- *
  * @param {WorkspaceClient} client
- * @param {{ sequence?: number | null, changeId?: string }} key
+ * @param {EntryKey} key
  * @returns {Promise<TrailEntry | undefined>}
  */
-export async function getAuditEntry(client, { sequence, changeId }) {
-  if (sequence) return createAuditEntryReader(client.storage)(sequence);
-  const filter = { predicate: (entry) => entry.id === changeId };
-  const [entry] = await listAuditEntries(client, { filter, limit: 1 });
+export async function getAuditEntry(client, { sequence, changeId, entityType, entityId }) {
+  if (!sequence) {
+    const { entries } = await listRecordHistory(client, { entityType, id: entityId });
+    return entries.find((entry) => entry.id === changeId);
+  }
+  const [entry] = await listStoredEntries(client, {}, sequence, sequence);
   return entry;
+}
+
+/**
+ * Counts the stored entries that a filter's `from` hides. A binary search suffices, because
+ * `receivedAt` never decreases with `sequence` and `at` is never after `receivedAt`.
+ *
+ * @param {WorkspaceClient} client
+ * @param {string} instant RFC 3339 UTC.
+ * @returns {Promise<number>}
+ */
+export async function countEntriesBefore(client, instant) {
+  const readEntry = createAuditEntryReader(client.storage);
+  let low = 0;
+  let high = client.syncStore.getState().checkpoint.auditSequence;
+  while (low < high) {
+    const middle = Math.ceil((low + high) / 2);
+    const entry = await readEntry(middle);
+    if (entry.receivedAt < instant) low = middle;
+    else high = middle - 1;
+  }
+  return low;
 }

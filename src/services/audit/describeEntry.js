@@ -1,0 +1,141 @@
+import { SOURCE_APP } from '../../sync/outbox';
+import {
+  describeValue,
+  getAuditedFieldLabel,
+  getAuditedTypeName,
+  sortFieldNames,
+} from './describeValue';
+import {
+  getAppliedValues,
+  getEntryEvent,
+  getEntryStatus,
+  getOldValues,
+  isSuperseded,
+} from './entryValues';
+
+const LATE_ARRIVAL_MS = 10 * 60 * 1000;
+
+/** The field that each event's label already describes. */
+const IMPLIED_FIELD_NAMES = {
+  deleted: 'deleted',
+  restored: 'deleted',
+  deactivated: 'active',
+  reactivated: 'active',
+};
+
+/** @typedef {import('../auditEntries').TrailEntry} TrailEntry */
+/** @typedef {import('./describeValue').DescribedValue} DescribedValue */
+/** @typedef {import('./describeValue').TextContext} TextContext */
+
+/**
+ * @typedef {object} DescribedField
+ * @property {string} name
+ * @property {string} label
+ * @property {DescribedValue | null} oldValue Null in a create.
+ * @property {DescribedValue | null} newValue Null for the last values of a deleted record.
+ * @property {boolean} isApplied False when the new value lost to a later edit.
+ * @property {boolean} isImplied Whether `eventLabel` already says what happened to the field.
+ * @property {string | null} conflictText Which value was kept, and why.
+ */
+
+/**
+ * @typedef {object} DescribedEntry
+ * @property {string} title The name that the record had then.
+ * @property {string | undefined} code The record's code, unless it is the title.
+ * @property {string} typeName
+ * @property {import('./entryValues').EntryEvent} event
+ * @property {string} eventLabel
+ * @property {DescribedField[]} fields In editor order.
+ * @property {string} userName
+ * @property {string} appName
+ * @property {'synced' | 'pending' | 'failed'} status
+ * @property {string | null} flagText Set for a flagged entry.
+ * @property {boolean} hasConflicts
+ * @property {boolean} isLate Whether the entry reached the server long after it was made.
+ */
+
+function listFieldNames(entry, oldValues) {
+  if (entry.action !== 'create' && entry.action !== 'delete') return Object.keys(entry.newValues);
+  const values = entry.action === 'create' ? entry.newValues : oldValues;
+  const isDefault = (name) =>
+    values[name] === null || name === 'deleted' || (name === 'active' && values.active);
+  return Object.keys(values).filter((name) => name in entry.conflicts || !isDefault(name));
+}
+
+function getConflictKind(entry, fieldName) {
+  if (!(fieldName in entry.newValues)) return 'changedBeforeDelete';
+  if (entry.newValues[fieldName] === entry.conflicts[fieldName].storedValue) return 'sameValue';
+  return isSuperseded(entry, fieldName) ? 'superseded' : 'applied';
+}
+
+/**
+ * Describes the old and new value of each field of `entry`.
+ *
+ * @param {Pick<TrailEntry, 'entityType' | 'action' | 'oldValues' | 'newValues' | 'conflicts' | 'recordLabels' | 'unitValues'> & { userName?: string }} entry
+ * @param {TextContext} context
+ * @returns {DescribedField[]}
+ */
+export function describeFields(entry, context) {
+  const { entityType, action, recordLabels, newValues } = entry;
+  const oldValues = getOldValues(entry);
+  const oldRecord = { ...entry.unitValues, ...oldValues, entityType };
+  const newRecord = { ...oldRecord, ...getAppliedValues(entry) };
+  const authorOldRecord = { ...oldRecord, ...entry.oldValues };
+  const authorNewRecord = { ...authorOldRecord, ...newValues };
+  const impliedFieldName = IMPLIED_FIELD_NAMES[getEntryEvent(entry)];
+
+  return sortFieldNames(entityType, listFieldNames(entry, oldValues)).map((name) => {
+    const describeIn = (record) => describeValue(record, name, recordLabels, context);
+    const describeConflict = () =>
+      context.t(`audit.conflicts.${getConflictKind(entry, name)}`, {
+        userName: entry.userName,
+        seenValue: describeIn(authorOldRecord).text,
+        storedValue: describeIn(oldRecord).text,
+        newValue: describeIn(authorNewRecord).text,
+      });
+    const isApplied = !isSuperseded(entry, name);
+    return {
+      name,
+      label: getAuditedFieldLabel(entityType, name, context.t),
+      oldValue: action === 'create' ? null : describeIn(oldRecord),
+      newValue: name in newValues ? describeIn(isApplied ? newRecord : authorNewRecord) : null,
+      isApplied,
+      isImplied: name === impliedFieldName,
+      conflictText: name in entry.conflicts ? describeConflict() : null,
+    };
+  });
+}
+
+/**
+ * Turns an entry into the text that screens and exports show: names and formatted values as they
+ * were at the time, never ids or JSON.
+ *
+ * @param {TrailEntry} entry
+ * @param {TextContext} context
+ * @returns {DescribedEntry}
+ */
+export function describeEntry(entry, context) {
+  const { t } = context;
+  const { name, code } = entry.recordLabels[entry.entityId] ?? {};
+  const isSettings = entry.entityType === 'settings';
+  const event = getEntryEvent(entry);
+  return {
+    title: (!isSettings && name) || getAuditedTypeName(entry.entityType, t),
+    code: code === name ? undefined : code,
+    typeName: getAuditedTypeName(isSettings ? 'workspace' : entry.entityType, t),
+    event,
+    eventLabel: t([
+      `audit.accountTypes.${entry.entityType}.events.${event}`,
+      `audit.events.${event}`,
+    ]),
+    fields: describeFields(entry, context),
+    userName: entry.userName,
+    appName: entry.sourceApp === SOURCE_APP ? t('common.appName') : entry.sourceApp,
+    status: getEntryStatus(entry),
+    flagText: entry.flagged ? t('audit.flagged', { app: entry.sourceApp }) : null,
+    hasConflicts: Object.keys(entry.conflicts).length > 0,
+    isLate:
+      entry.receivedAt !== null &&
+      Date.parse(entry.receivedAt) - Date.parse(entry.at) >= LATE_ARRIVAL_MS,
+  };
+}

@@ -1,0 +1,57 @@
+/** @typedef {import('../auditEntries').TrailEntry} TrailEntry */
+/** @typedef {import('../recordValues').Values} Values */
+
+/**
+ * @param {TrailEntry} entry
+ * @param {string} fieldName
+ * @returns {boolean} Whether the field's new value lost to a later edit.
+ */
+export function isSuperseded(entry, fieldName) {
+  return entry.conflicts[fieldName]?.outcome === 'superseded';
+}
+
+/**
+ * @param {TrailEntry} entry
+ * @returns {Values} What the server held, which after a conflict is not what the author saw.
+ */
+export function getOldValues(entry) {
+  const values = { ...entry.oldValues };
+  for (const [fieldName, { storedValue }] of Object.entries(entry.conflicts)) {
+    values[fieldName] = storedValue;
+  }
+  return values;
+}
+
+/**
+ * @param {TrailEntry} entry
+ * @returns {Values} The new values that took effect.
+ */
+export function getAppliedValues(entry) {
+  return Object.fromEntries(
+    Object.entries(entry.newValues).filter(([fieldName]) => !isSuperseded(entry, fieldName)),
+  );
+}
+
+/** @typedef {'created' | 'updated' | 'deleted' | 'restored' | 'deactivated' | 'reactivated'} EntryEvent */
+
+/**
+ * @param {TrailEntry} entry
+ * @returns {EntryEvent}
+ */
+export function getEntryEvent({ action, newValues }) {
+  if (action === 'create') return 'created';
+  if (action === 'delete') return 'deleted';
+  if (newValues.deleted === false) return 'restored';
+  if ('active' in newValues && Object.keys(newValues).length === 1) {
+    return newValues.active ? 'reactivated' : 'deactivated';
+  }
+  return 'updated';
+}
+
+/**
+ * @param {TrailEntry} entry
+ * @returns {'synced' | 'pending' | 'failed'}
+ */
+export function getEntryStatus(entry) {
+  return entry.outboxItem?.status ?? 'synced';
+}

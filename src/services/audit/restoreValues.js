@@ -1,0 +1,125 @@
+import { getEntityDefinition, getFieldDefinition, getRecordLabel } from '../../entities';
+import { getRecord } from '../queryRecords';
+import { diffValues } from '../recordValues';
+import { validateRecord } from '../saveRecord';
+import { findBlockingRecord } from './blockingRecords';
+import { describeFields } from './describeEntry';
+import { getEntryStatus, getOldValues, isSuperseded } from './entryValues';
+
+/** @typedef {import('../workspaceClient').WorkspaceClient} WorkspaceClient */
+/** @typedef {import('../auditEntries').TrailEntry} TrailEntry */
+/** @typedef {import('../saveRecord').Draft} Draft */
+
+const READ_ONLY_ENTITY_TYPES = ['relatedQuote', 'relatedInvoice'];
+
+/** The file fields describe the stored file, and every stored amount is in `currencyCode`. */
+const UNRESTORABLE_FIELD_NAMES = [
+  'fileKey',
+  'uploadState',
+  'mimeType',
+  'sizeBytes',
+  'width',
+  'height',
+  'currencyCode',
+];
+
+function canWrite(client, entityType) {
+  const { role } = client.syncStore.getState().checkpoint.membership;
+  return entityType === 'settings'
+    ? role === 'admin'
+    : !READ_ONLY_ENTITY_TYPES.includes(entityType);
+}
+
+function isRestorable(entityType, fieldName) {
+  if (UNRESTORABLE_FIELD_NAMES.includes(fieldName)) return false;
+  return fieldName === 'active' || getFieldDefinition(entityType, fieldName) !== undefined;
+}
+
+function createDraft(client, { entityType, entityId, action, unitValues }, values) {
+  const isKnown = getEntityDefinition(entityType) && getRecord(client, entityType, entityId);
+  if (!isKnown || !canWrite(client, entityType)) return null;
+  const restorableValues = Object.entries({ ...unitValues, ...values }).filter(([fieldName]) =>
+    isRestorable(entityType, fieldName),
+  );
+  if (restorableValues.length === 0 && action !== 'delete') return null;
+  return {
+    entityType,
+    id: entityId,
+    values: { ...Object.fromEntries(restorableValues), deleted: false },
+  };
+}
+
+/**
+ * Returns the draft for `saveRecord` that undoes `entry`. It also brings a deleted record back.
+ *
+ * @param {WorkspaceClient} client
+ * @param {TrailEntry} entry
+ * @returns {Draft | null} Null when the entry cannot be undone, or not by this user.
+ */
+export function getRestoreDraft(client, entry) {
+  if (entry.action === 'create' || getEntryStatus(entry) === 'failed') return null;
+  return createDraft(client, entry, entry.action === 'delete' ? {} : getOldValues(entry));
+}
+
+/**
+ * Returns the draft for `saveRecord` that sets the user's values of a lost edit again.
+ *
+ * @param {WorkspaceClient} client
+ * @param {{ entry: TrailEntry, fieldNames: string[] }} lostEdit
+ * @returns {Draft | null}
+ */
+export function getLostEditDraft(client, { entry, fieldNames }) {
+  const getOwnValue = (name) =>
+    isSuperseded(entry, name) ? entry.newValues[name] : entry.conflicts[name].storedValue;
+  const values = Object.fromEntries(fieldNames.map((name) => [name, getOwnValue(name)]));
+  // A delete has its own checks, so a lost one is repeated from the record's list.
+  return values.deleted ? null : createDraft(client, entry, values);
+}
+
+function getCurrentLabels(client, entityType, { oldValues, newValues }) {
+  const labels = {};
+  for (const [fieldName, id] of [...Object.entries(oldValues), ...Object.entries(newValues)]) {
+    const target = getFieldDefinition(entityType, fieldName)?.target;
+    const record = target && getRecord(client, target, id);
+    if (record) labels[id] = { name: getRecordLabel(record), hex: record.hex };
+  }
+  return labels;
+}
+
+/**
+ * @typedef {object} RestorePreview
+ * @property {import('./describeEntry').DescribedField[]} fields From the current value to the draft's.
+ * @property {boolean} restoresRecord Whether the record is deleted now.
+ * @property {{ fieldName: string, code: string, params?: object, blockingRecord?: object }[]} errors
+ */
+
+/**
+ * Describes what saving `draft` would change, and what would refuse it. Needs loaded records.
+ *
+ * @param {WorkspaceClient} client
+ * @param {Draft} draft
+ * @param {import('./describeValue').TextContext} context
+ * @returns {RestorePreview}
+ */
+export function previewRestore(client, draft, context) {
+  const { entityType } = draft;
+  const record = getRecord(client, entityType, draft.id);
+  const restoredRecord = { ...record, ...draft.values };
+  const patch = diffValues(entityType, record, restoredRecord);
+  const recordLabels = getCurrentLabels(client, entityType, patch);
+  return {
+    fields: describeFields(
+      { entityType, action: 'update', ...patch, conflicts: {}, recordLabels, unitValues: record },
+      context,
+    ),
+    restoresRecord: record.deleted,
+    errors: Object.entries(validateRecord(client, draft)).map(([fieldName, error]) => ({
+      ...error,
+      fieldName,
+      blockingRecord: findBlockingRecord(client, restoredRecord, {
+        code: error.code,
+        field: fieldName,
+      }),
+    })),
+  };
+}
