@@ -1,4 +1,5 @@
 const LOGIC_DIRECTORIES = 'api|entities|locales|services|storage|stores|sync|templates|utils';
+const GESTURE_HANDLER_SOURCE = 'react-native-gesture-handler/src';
 
 module.exports = {
   projects: [
@@ -13,6 +14,13 @@ module.exports = {
       preset: 'jest-expo',
       resolver: 'react-native-worklets/jest/resolver',
       setupFilesAfterEnv: ['<rootDir>/test/setupScreens.js'],
+      // Load gesture-handler's source, as Metro does. In its CommonJS build the worklets plugin
+      // does not recognize the gesture callbacks, and every swipeable row logs an error.
+      moduleNameMapper: {
+        '^react-native-gesture-handler$': `${GESTURE_HANDLER_SOURCE}/index`,
+        '^react-native-gesture-handler/jest-utils$': `${GESTURE_HANDLER_SOURCE}/jestUtils`,
+        '^react-native-gesture-handler/(ReanimatedSwipeable)$': `${GESTURE_HANDLER_SOURCE}/components/$1`,
+      },
       roots: ['<rootDir>/src', '<rootDir>/test'],
       testMatch: ['<rootDir>/src/**/*.test.js'],
       testPathIgnorePatterns: [`<rootDir>/src/(${LOGIC_DIRECTORIES})/`],

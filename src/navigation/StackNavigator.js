@@ -11,7 +11,7 @@ import { useTheme } from '../styles/useTheme';
 
 const Stack = createNativeStackNavigator();
 
-function renderScreenLayout({ children }) {
+function ScreenLayout({ routes, children }) {
   return (
     <HelpProvider>
       <ModalHost>
@@ -39,7 +39,7 @@ export function StackNavigator({ routes, initialRouteName, language, ...containe
     <NavigationContainer theme={navigationTheme} {...containerProps}>
       <Stack.Navigator
         initialRouteName={initialRouteName}
-        screenLayout={renderScreenLayout}
+        screenLayout={({ children }) => <ScreenLayout routes={routes}>{children}</ScreenLayout>}
         screenOptions={{ headerShown: false }}
       >
         {routes.map(({ name, component }) => (
