@@ -43,3 +43,17 @@ export function getFieldLabel(entityType, fieldName, t) {
 export function getOptionLabel(entityType, fieldName, value, t) {
   return t(`entities.${entityType}.options.${fieldName}.${value}`, { defaultValue: String(value) });
 }
+
+/**
+ * @param {{ record: { entityType: string } }[]} references From records other than the settings.
+ * @param {Translate} t
+ * @returns {string} Such as "Used by 62 customers", or "Used by 70 records" for mixed types.
+ */
+export function getUsedByText(references, t) {
+  if (references.length === 0) return t('records.inUse.usedBySettings');
+  const { entityType } = references[0].record;
+  const isSingleType = references.every(({ record }) => record.entityType === entityType);
+  return t(isSingleType ? `entities.${entityType}.usedBy` : 'records.inUse.usedBy', {
+    count: references.length,
+  });
+}

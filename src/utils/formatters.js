@@ -16,6 +16,7 @@ const DATE_STYLES = {
 };
 
 /** @typedef {keyof typeof DATE_STYLES} DateStyle */
+/** @typedef {DateStyle | 'time' | 'dateTime' | 'dateTimeWithSeconds'} InstantStyle */
 /** @typedef {string | number | Date} Instant RFC 3339 text, epoch milliseconds or a Date. */
 /** @typedef {ReturnType<typeof createFormatters>} Formatters */
 
@@ -104,6 +105,7 @@ function createDateFormatters(deviceLocale, language) {
     ...DATE_STYLES,
     time: timeStyle,
     dateTime: { ...DATE_STYLES.medium, ...timeStyle },
+    dateTimeWithSeconds: { ...DATE_STYLES.medium, ...timeStyle, second: '2-digit' },
   };
   const getUtcFormat = memoize(
     (style) => new Intl.DateTimeFormat(locale, { ...styles[style], timeZone: 'UTC' }),
@@ -123,7 +125,7 @@ function createDateFormatters(deviceLocale, language) {
     /** @type {(calendarDate: string, style?: DateStyle) => string} */
     formatDate: (calendarDate, style = 'medium') =>
       getUtcFormat(style).format(new Date(`${calendarDate}T00:00:00Z`)),
-    /** @type {(instant: Instant, style?: DateStyle | 'time' | 'dateTime') => string} */
+    /** @type {(instant: Instant, style?: InstantStyle) => string} */
     formatInstant: (instant, style = 'dateTime') => getZonedFormat(style).format(new Date(instant)),
   };
 }

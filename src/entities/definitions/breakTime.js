@@ -16,8 +16,8 @@ export const breakTime = {
   tint: TINTS.work,
   fields: [
     { name: 'name', kind: 'text' },
-    { name: 'start', kind: 'time', isHalfWidth: true },
-    { name: 'end', kind: 'time', isHalfWidth: true },
+    { name: 'start', kind: 'time' },
+    { name: 'end', kind: 'time' },
     { name: 'paid', kind: 'switch' },
   ],
   searchFields: ['name'],

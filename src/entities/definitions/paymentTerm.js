@@ -8,8 +8,8 @@ export const paymentTerm = {
   fields: [
     { name: 'name', kind: 'text', section: 'basics' },
     { name: 'daysDue', kind: 'integer' },
-    { name: 'discountPercent', kind: 'percent', section: 'discount' },
-    { name: 'discountDays', kind: 'integer' },
+    { name: 'discountPercent', kind: 'percent', section: 'discount', isHalfWidth: true },
+    { name: 'discountDays', kind: 'integer', isHalfWidth: true },
   ],
   searchFields: ['name'],
   getLabel: (record) => record.name,

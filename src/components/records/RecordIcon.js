@@ -1,0 +1,26 @@
+import { getEntityDefinition, getRecordLabel } from '../../entities';
+import { Avatar } from '../Avatar';
+import { IconCircle } from '../IconCircle';
+import { Swatch } from '../Swatch';
+
+/**
+ * A record's swatch, initials or type icon. The last two are grey unless the record is active.
+ * @param {{ record: import('../../entities/types').EntityRecord, hex?: string, size?: number }} props
+ *   `hex` is the row color, which replaces the type's tint.
+ */
+export function RecordIcon({ record, hex, size }) {
+  const { icon, tint, hasInitials } = getEntityDefinition(record.entityType);
+  if (record.hex) return <Swatch hex={record.hex} size={size} />;
+
+  const label = getRecordLabel(record);
+  const circleProps = {
+    size,
+    tone: 'neutral',
+    tint: record.active && !record.deleted ? (hex ?? tint) : undefined,
+  };
+  return hasInitials && label ? (
+    <Avatar name={label} {...circleProps} />
+  ) : (
+    <IconCircle icon={icon} {...circleProps} />
+  );
+}

@@ -1,0 +1,10 @@
+import { RecordListScaffold } from '../../components/records/RecordListScaffold';
+import { useRecordList } from '../../hooks/useRecordList';
+import { COMPONENTS_BY_ENTITY_TYPE } from './typeComponents';
+
+export function RecordListScreen({ route }) {
+  const { entityType } = route.params;
+  const list = useRecordList(entityType);
+
+  return <RecordListScaffold list={list} Row={COMPONENTS_BY_ENTITY_TYPE[entityType]?.Row} />;
+}
