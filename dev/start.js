@@ -11,11 +11,12 @@ const { createServerEnvironment, prepareServerBinary, startServer } = require('.
 const { createDemoWorkspace } = require('./demo/createDemoWorkspace');
 const { DEMO_MEMBERS } = require('./demo/logins');
 const { spawnExpo } = require('./expoCli');
+const { startPdfService } = require('./pdfService');
 const { runCommand } = require('./runCommand');
 const { createPhoneTarget, createPreviewTarget } = require('./targets');
 
 /** Each is replaced by a free port if it is in use. */
-const PREFERRED_PORTS = { server: 8080, bundler: 8081, inbox: 8025 };
+const PREFERRED_PORTS = { server: 8080, bundler: 8081, inbox: 8025, pdfService: 8082 };
 /** Constant, so that sessions survive a restart. */
 const JWT_SECRET = 'registra-development-secret-not-for-production';
 const FILES_DIRECTORY = path.join(__dirname, '../.dev-files');
@@ -38,7 +39,7 @@ function printInstructions(target, { serverUrl, inboxUrl }) {
 }
 
 /**
- * Starts the mail catcher, the server and the bundler.
+ * Starts the mail catcher, the server, the PDF service and the bundler.
  * @param {(() => Promise<unknown>)[]} stopFunctions receives one for each service that has started
  * @returns {Promise<import('node:child_process').ChildProcess>} the bundler
  */
@@ -71,9 +72,14 @@ async function startServices(stopFunctions) {
   const backend = { serverUrl: server.url, inboxUrl };
   if (!(await hasAnyWorkspace(databaseUrl))) await createDemoWorkspace(backend);
 
+  const pdfPort = await getPort({ port: PREFERRED_PORTS.pdfService, host: LOOPBACK_ADDRESS });
+  const pdfService = await startPdfService({ previewUrl, port: pdfPort });
+  stopFunctions.push(pdfService.stop);
+
   const bundler = spawnExpo([...target.expoArguments, '--port', String(bundlerPort)], {
     ...target.expoEnvironment,
     EXPO_PUBLIC_API_URL: server.url,
+    EXPO_PUBLIC_PDF_SERVICE_URL: pdfService.url,
   });
   stopFunctions.push(() => stopProcess(bundler, 'SIGTERM'));
 

@@ -34,6 +34,8 @@ export async function openTestClient({ adapters, session }) {
   const client = createWorkspaceClient({ adapters, session });
   client.http = createFakeHttp();
   client.api.defaults.adapter = client.http.adapter;
+  adapters.files.fetchContent = (url, { headers }) =>
+    client.http.adapter({ method: 'get', url: new URL(url).pathname, headers });
   await openWorkspace(client);
   return client;
 }

@@ -14,12 +14,15 @@ import { startNetworkProxy } from '../../dev/backend/networkProxy';
 /**
  * Creates a device whose page is still blank.
  * @param {import('@playwright/test').Browser} browser
- * @param {{ serverUrl: string, safeAreaInsets: object | null } & import('@playwright/test').BrowserContextOptions} options
+ * @param {{ serverUrl: string, pdfServiceUrl: string, safeAreaInsets: object | null } & import('@playwright/test').BrowserContextOptions} options
  * @returns {Promise<Device>}
  */
-export async function createDevice(browser, { serverUrl, safeAreaInsets, ...contextOptions }) {
+export async function createDevice(
+  browser,
+  { serverUrl, pdfServiceUrl, safeAreaInsets, ...contextOptions },
+) {
   const proxy = await startNetworkProxy(serverUrl);
-  const previewSettings = { serverUrl: proxy.url };
+  const previewSettings = { serverUrl: proxy.url, pdfServiceUrl };
   const localStorage = [{ name: 'previewSettings', value: JSON.stringify(previewSettings) }];
   const context = await browser.newContext({
     ...contextOptions,

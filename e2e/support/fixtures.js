@@ -4,6 +4,7 @@ import { createAccount } from '../../dev/backend/accounts';
 import { readMail } from '../../dev/backend/readMail';
 import { startTemporaryBackend } from '../../dev/backend/startTemporaryBackend';
 import { createDemoWorkspace } from '../../dev/demo/createDemoWorkspace';
+import { startPdfService } from '../../dev/pdfService';
 import { createDevice } from './device';
 import { collectPageErrors } from './pageErrors';
 import { signIn } from './signIn';
@@ -21,6 +22,15 @@ export const test = baseTest.extend({
       const webServer = await serveWebExport();
       await provide(webServer.url);
       await webServer.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  pdfServiceUrl: [
+    async ({ previewUrl }, provide) => {
+      const pdfService = await startPdfService({ previewUrl });
+      await provide(pdfService.url);
+      await pdfService.stop();
     },
     { scope: 'worker' },
   ],
@@ -64,12 +74,16 @@ export const test = baseTest.extend({
    * `openDevice({ account, path, ...contextOptions })` opens the app on a new device, and signs in
    * if `account` is given. Context options include `locale`, `colorScheme` and `viewport`.
    */
-  async openDevice({ browser, backend, previewUrl, safeAreaInsets, pageErrors }, provide) {
+  async openDevice(
+    { browser, backend, previewUrl, pdfServiceUrl, safeAreaInsets, pageErrors },
+    provide,
+  ) {
     const devices = [];
     await provide(async ({ account, path = '/', ...contextOptions } = {}) => {
       const device = await createDevice(browser, {
         baseURL: previewUrl,
         serverUrl: backend.serverUrl,
+        pdfServiceUrl,
         safeAreaInsets,
         ...contextOptions,
       });

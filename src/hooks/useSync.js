@@ -1,8 +1,9 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { listOutboxItems } from '../sync/outbox';
+import { isFailed, isPending, listOutboxItems } from '../sync/outbox';
 import { useRecordsQuery } from './useRecords';
+import { useUnfinishedUploads } from './useUploads';
 import { useWorkspaceClient } from './useWorkspaceClient';
 
 /** @typedef {import('../stores/syncStore').SyncState} SyncState */
@@ -36,12 +37,17 @@ export function useSyncState(selector) {
   return useStore(useWorkspaceClient().syncStore, useShallow(selector));
 }
 
-/** @returns {ReturnType<typeof selectStatus> & { pendingCount: number, failedCount: number }} */
+/** @returns {ReturnType<typeof selectStatus> & { pendingCount: number, failedCount: number }} The counts include uploads. */
 export function useSyncStatus() {
   const { recordsStore } = useWorkspaceClient();
   const pendingCount = useStore(recordsStore, (state) => state.summary.pendingCount);
   const failedCount = useStore(recordsStore, (state) => state.summary.failedCount);
-  return { ...useSyncState(selectStatus), pendingCount, failedCount };
+  const uploads = useUnfinishedUploads();
+  return {
+    ...useSyncState(selectStatus),
+    pendingCount: pendingCount + uploads.filter(isPending).length,
+    failedCount: failedCount + uploads.filter(isFailed).length,
+  };
 }
 
 /** @returns {import('../stores/recordRow').OutboxItem[]} Oldest first. */

@@ -4,13 +4,20 @@ import { Platform } from 'react-native';
 
 import { AndroidDateTimePicker } from './AndroidDateTimePicker';
 import { appState } from './appState';
+import { documentPicker } from './documentPicker';
+import { files } from './files';
 import { haptics } from './haptics';
+import { imageManipulator } from './imageManipulator';
+import { imagePicker } from './imagePicker';
 import { IosDateTimePicker } from './IosDateTimePicker';
 import { links } from './links';
 import { locale } from './locale';
 import { network } from './network';
+import { PdfViewer } from './PdfViewer';
+import { printer } from './printer';
 import { screenReader } from './screenReader';
 import { secureStore } from './secureStore';
+import { sharing } from './sharing';
 import { createStorage } from './storage';
 
 /**
@@ -56,6 +63,13 @@ import { createStorage } from './storage';
  * @property {string | null} deviceName
  * @property {string} defaultServerUrl empty when the build names no server
  * @property {import('react').ComponentType<DateTimePickerProps>} DateTimePicker open while mounted
+ * @property {typeof files} files
+ * @property {typeof documentPicker} documentPicker
+ * @property {typeof imagePicker} imagePicker
+ * @property {typeof imageManipulator} imageManipulator
+ * @property {typeof sharing} sharing
+ * @property {typeof printer} printer
+ * @property {typeof PdfViewer} PdfViewer
  */
 
 /** @returns {Adapters} */
@@ -75,5 +89,12 @@ export function createPhoneAdapters() {
     deviceName: modelName,
     defaultServerUrl: process.env.EXPO_PUBLIC_API_URL ?? '',
     DateTimePicker: Platform.select({ android: AndroidDateTimePicker, ios: IosDateTimePicker }),
+    files,
+    documentPicker,
+    imagePicker,
+    imageManipulator,
+    sharing,
+    printer,
+    PdfViewer,
   };
 }

@@ -1,10 +1,13 @@
 import { createApiClient } from '../api/apiClient';
+import { createFileStorage } from '../storage/fileStorage';
 import { createStorageSlots } from '../storage/storageSlots';
 import { readStartupData } from '../storage/workspaceData';
+import { createFilesStore } from '../stores/filesStore';
 import { createRecordsStore } from '../stores/recordsStore';
 import { createSyncStore } from '../stores/syncStore';
 import { loadRecords } from '../sync/loadRecords';
 import { MAX_PUSH_BATCH_SIZE } from '../sync/push';
+import { listUnfinishedUploads } from '../sync/uploads';
 import { createTaskQueue } from '../utils/taskQueue';
 
 /**
@@ -43,11 +46,18 @@ export function createWorkspaceClient({ adapters, session }) {
     enqueueTask: createTaskQueue(),
     enqueueSyncCycle: createTaskQueue(),
     pushBatchSize: MAX_PUSH_BATCH_SIZE,
+    fileStorage: createFileStorage(adapters, session),
+    filesStore: createFilesStore(),
+    /** @type {Map<string, Promise<string>>} By `fileKey`. */
+    activeDownloads: new Map(),
+    enqueueUploadCycle: createTaskQueue(),
+    enqueueUploadWrite: createTaskQueue(),
+    enqueuePrint: createTaskQueue(),
   };
 }
 
 /**
- * Reads the cached counts, settings and sync position, and starts loading the records.
+ * Reads the cached counts, settings, sync position and uploads, and starts loading the records.
  *
  * @param {WorkspaceClient} client
  * @returns {Promise<void>} Resolves before the records have loaded.
@@ -57,6 +67,7 @@ export async function openWorkspace(client) {
   const { summary, checkpoint } = await readStartupData(client.storage);
   if (summary) client.recordsStore.setState({ summary });
   if (checkpoint) client.syncStore.setState({ checkpoint });
+  client.filesStore.setState({ uploads: await client.fileStorage.readUploads() });
   // A failure reaches the screens as the records store's `loadError`.
   loadRecords(client).catch(() => {});
 }
@@ -70,6 +81,8 @@ export async function openWorkspace(client) {
 export async function closeWorkspace(client) {
   client.abortController.abort();
   await client.enqueueSyncCycle(() => {});
+  await client.enqueueUploadCycle(() => {});
+  await client.enqueueUploadWrite(() => {});
   await client.enqueueTask(() => {});
 }
 
@@ -81,7 +94,7 @@ export async function closeWorkspace(client) {
  */
 export async function countUnsyncedItems(client) {
   await loadRecords(client);
-  return client.recordsStore.getState().outbox.size;
+  return client.recordsStore.getState().outbox.size + listUnfinishedUploads(client).length;
 }
 
 /**
@@ -93,4 +106,5 @@ export async function countUnsyncedItems(client) {
 export async function clearWorkspace(client) {
   await closeWorkspace(client);
   await client.storageSlots.clearAll();
+  await client.fileStorage.clear();
 }

@@ -8,6 +8,7 @@ import { addNotices } from './notices';
 import { createRetryItem, isFailed, listOutboxItems, SOURCE_APP } from './outbox';
 import { pullChanges } from './pull';
 import { runTransaction } from './transaction';
+import { requeueUploads } from './uploads';
 
 async function createStagingClient(client) {
   return {
@@ -81,7 +82,9 @@ async function copyUnsyncedData(client, stagingClient) {
   const outboxItems = listOutboxItems(client)
     .filter((item) => !serverEntryIds.has(item.change.id))
     .map((item) => (isFailed(item) ? createRetryItem(item, createUuid()) : item));
-  await appendItems(stagingClient, [...requeuedItems, ...outboxItems]);
+  const items = [...requeuedItems, ...outboxItems];
+  await appendItems(stagingClient, items);
+  await requeueUploads(client, items);
 
   const at = stagingClient.syncStore.getState().checkpoint.lastSyncedAt;
   await addNotices(stagingClient, [

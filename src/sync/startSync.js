@@ -1,5 +1,6 @@
 import { getRetryDelay } from './backoff';
 import { openLiveConnection } from './liveConnection';
+import { startUploads } from './startUploads';
 import { runSyncCycle } from './syncCycle';
 
 const POLL_INTERVAL_MS = 20_000;
@@ -77,6 +78,7 @@ export function startSync(client) {
     unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
   });
   requestCycle();
+  startUploads(client);
 }
 
 /**

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { useSyncExternalStore } from 'react';
 
+import { createFakeFileAdapters } from './createFakeFileAdapters';
 import { createFakeStorage } from './createFakeStorage';
 import { createFakeWebSocket } from './createFakeWebSocket';
 
@@ -150,6 +151,7 @@ export function createFakeAdapters(overrides = {}) {
     deviceName: 'Test phone',
     defaultServerUrl: 'http://127.0.0.1:8080',
     DateTimePicker: FakeDateTimePicker,
+    ...createFakeFileAdapters(),
     ...overrides,
   };
 }

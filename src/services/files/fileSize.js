@@ -1,0 +1,17 @@
+import { FileError, runFileOperation } from './FileError';
+
+/** The server's limit. Its early 413 often arrives as a broken connection, so the device checks too. */
+export const MAX_FILE_SIZE_BYTES = 50 * 1024 * 1024;
+
+/**
+ * @param {import('../../platform/createPhoneAdapters').Adapters} adapters
+ * @param {string} uri
+ * @returns {Promise<number>} In bytes. Rejects with `file_too_large` or `file_unreadable`.
+ */
+export async function checkFileSize({ files }, uri) {
+  const sizeBytes = await runFileOperation('file_unreadable', () => files.getSize(uri));
+  if (sizeBytes > MAX_FILE_SIZE_BYTES) {
+    throw new FileError('file_too_large', `sizeBytes ${sizeBytes} exceeds ${MAX_FILE_SIZE_BYTES}`);
+  }
+  return sizeBytes;
+}
