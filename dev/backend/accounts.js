@@ -23,7 +23,7 @@ function createUniqueEmail() {
 }
 
 /**
- * Signs a user up by magic link and sets a password. An invited user gets that workspace.
+ * Signs a user up by magic link and sets a password.
  * @param {Backend} backend
  * @param {{ email?: string, password?: string }} [credentials]
  * @returns {Promise<Account>}
@@ -31,25 +31,12 @@ function createUniqueEmail() {
 async function createUser(backend, { email = createUniqueEmail(), password = TEST_PASSWORD } = {}) {
   await callApi(backend, 'POST', '/auth/magic', { email });
   const mail = await readMail(backend, email);
-  const session = await callApi(backend, 'POST', '/auth/magic/verify', { token: mail.token });
-  const account = convertToAccount(backend, session, password);
+  const { token, user } = await callApi(backend, 'POST', '/auth/magic/verify', {
+    token: mail.token,
+  });
+  const account = { serverUrl: backend.serverUrl, token, user, email, password };
   await callApi(account, 'POST', '/auth/password', { password });
   return account;
-}
-
-/**
- * Opens another session of an existing user.
- * @param {Backend} backend
- * @param {{ email: string, password?: string }} credentials
- * @returns {Promise<Account>}
- */
-async function logIn(backend, { email, password = TEST_PASSWORD }) {
-  const session = await callApi(backend, 'POST', '/auth/login', { email, password });
-  return convertToAccount(backend, session, password);
-}
-
-function convertToAccount({ serverUrl }, { token, user, workspaces }, password) {
-  return { serverUrl, token, user, workspace: workspaces[0], email: user.email, password };
 }
 
 /**
@@ -69,4 +56,31 @@ async function createAccount(backend, { email, password, ...workspaceFields } = 
   return { ...account, workspace };
 }
 
-module.exports = { TEST_PASSWORD, createAccount, createUser, logIn };
+/**
+ * Invites a new user into the workspace of `admin`, and accepts as that user.
+ * @param {Backend} backend
+ * @param {Account} admin
+ * @param {{ email?: string, displayName?: string, role?: 'admin' | 'user' }} [member]
+ * @returns {Promise<Account>}
+ */
+async function addMember(backend, admin, member = {}) {
+  const { email = createUniqueEmail(), displayName = 'Marcus Bell', role = 'user' } = member;
+  const { id } = await callApi(admin, 'POST', '/invitations', { email, role });
+  // Marks the invitation read, so that the next unread mail is the magic link.
+  await readMail(backend, email);
+  const account = await createUser(backend, { email });
+  const workspace = await callApi(account, 'POST', `/invitations/${id}/accept`, { displayName });
+  return { ...account, workspace };
+}
+
+/**
+ * @param {Account} admin
+ * @param {{ name: string, access: 'readOnly' | 'readWrite', canWriteRelated?: boolean }} options
+ * @returns {Promise<import('./api').Caller>} the connected app, whose `sourceApp` is `name`
+ */
+async function createAppToken(admin, options) {
+  const { token } = await callApi(admin, 'POST', '/app-tokens', options);
+  return { serverUrl: admin.serverUrl, token, workspace: admin.workspace };
+}
+
+module.exports = { TEST_PASSWORD, addMember, createAccount, createAppToken, createUser };

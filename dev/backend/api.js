@@ -42,12 +42,11 @@ async function callApi({ serverUrl, token, workspace }, method, path, body) {
 /**
  * @param {Caller} caller
  * @param {Uint8Array} content
- * @param {string} mimeType
  * @returns {Promise<string>} the `fileKey`
  */
-async function uploadFile(caller, content, mimeType) {
+async function uploadFile(caller, content) {
   const form = new FormData();
-  form.append('file', new Blob([content], { type: mimeType }));
+  form.append('file', new Blob([content]));
   const { fileKey } = await callApi(caller, 'POST', '/files', form);
   return fileKey;
 }

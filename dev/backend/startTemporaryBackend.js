@@ -37,6 +37,8 @@ async function startTemporaryBackend(environment) {
         jwtSecret: randomBytes(32).toString('hex'),
         smtpUrl: mailCatcher.smtpUrl,
       }),
+      // Parallel tests share one cluster's connection limit.
+      DATABASE_MAX_CONNECTIONS: '5',
       ...environment,
     });
   } catch (error) {

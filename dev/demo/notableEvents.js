@@ -44,27 +44,22 @@ function buildListEvents() {
   ];
 }
 
-function buildSettingsEvents(workspaceId) {
-  const settings = { action: 'update', entityType: 'settings', entityId: workspaceId };
-  return [
-    {
-      ...settings,
-      ...getOfficeOrigin('dana', SETUP_DAYS_AGO, 300),
-      oldValues: { addressFormat: 'streetFirst' },
-      newValues: {
-        addressFormat: 'streetFirstWithState',
-        defaultCustomerCategoryId: getDemoId('customerCategory', 'Retail'),
-        defaultCustomerColorId: getDemoId('color', 'Azure'),
-        defaultEmployeeCategoryId: getDemoId('employeeCategory', 'Workshop'),
-        defaultEmployeeColorId: getDemoId('color', 'Fern'),
-      },
+/** Not backdated: the server has just created the settings, and would supersede an older edit. */
+function buildSettingsEvent(workspaceId) {
+  return {
+    ...getRecentOrigin('dana', 0),
+    action: 'update',
+    entityType: 'settings',
+    entityId: workspaceId,
+    oldValues: { addressFormat: 'streetFirst' },
+    newValues: {
+      addressFormat: 'streetFirstWithState',
+      defaultCustomerCategoryId: getDemoId('customerCategory', 'Retail'),
+      defaultCustomerColorId: getDemoId('color', 'Azure'),
+      defaultEmployeeCategoryId: getDemoId('employeeCategory', 'Field crew'),
+      defaultEmployeeColorId: getDemoId('color', 'Fern'),
     },
-    {
-      ...settings,
-      ...getOfficeOrigin('dana', 1, 305),
-      newValues: { defaultEmployeeCategoryId: getDemoId('employeeCategory', 'Field crew') },
-    },
-  ];
+  };
 }
 
 /** Owen edits offline. Priya's later edit of the same field reaches the server first, and is kept. */
@@ -109,7 +104,7 @@ function buildRecentEvents() {
 function buildNotableEvents(workspaceId) {
   return [
     ...buildListEvents(),
-    ...buildSettingsEvents(workspaceId),
+    buildSettingsEvent(workspaceId),
     ...buildConflictEvents(),
     ...buildRecentEvents(),
   ];

@@ -186,6 +186,7 @@ const INVOICE_LAYOUTS = [
   name,
   paperSize,
   showTaxBreakdown,
+  logoImageId: getDemoId('image', 'Company logo'),
   headerText: 'Harbor & Pine\n210 Commercial Street\nPortland, ME 04101',
   footerText,
 }));

@@ -1,6 +1,6 @@
 export { expect } from '@playwright/test';
 
-export { createAccount, createUser } from '../../dev/backend/accounts';
+export { addMember, createAccount, createAppToken, createUser } from '../../dev/backend/accounts';
 export { callApi, uploadFile } from '../../dev/backend/api';
 export { pullWorkspace, pushChanges } from '../../dev/backend/changes';
 export { getDemoId } from '../../dev/demo/events';

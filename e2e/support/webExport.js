@@ -10,7 +10,7 @@ const EXPORT_DIRECTORY = path.join(__dirname, '../../build/web');
 /** Exports the preview as static files, unminified so that a page error names its function. */
 export function createWebExport() {
   const options = ['--platform', 'web', '--no-minify', '--max-workers', '2'];
-  runExpo(['export', 'dev', ...options, '--output-dir', EXPORT_DIRECTORY]);
+  runExpo(['export', ...options, '--output-dir', EXPORT_DIRECTORY, 'dev']);
 }
 
 export function serveWebExport() {
