@@ -34,7 +34,6 @@ const ICONS = [
   { name: 'adaptive-icon-background', shapes: renderSquare('url(#gradient)'), size: 432 },
   { name: 'adaptive-icon-foreground', shapes: WHITE_LETTER, viewBox: ADAPTIVE_VIEW_BOX },
   { name: 'splash-icon', shapes: renderSquare('#FFFFFF', 26) + renderLetter('#0B5ED7', '#1792FE') },
-  { name: 'favicon', shapes: renderSquare('url(#gradient)', 26) + WHITE_LETTER, size: 96 },
 ];
 
 runCommand(async () => {
