@@ -1,9 +1,8 @@
 import axios from 'axios';
 
 import { restoreSession } from '../src/services/session/restoreSession';
-import { createSessionClient } from '../src/services/session/sessionClient';
+import { closeOpenWorkspace, createSessionClient } from '../src/services/session/sessionClient';
 import { signInWithPassword } from '../src/services/session/signIn';
-import { closeWorkspace } from '../src/services/workspaceClient';
 import { selectSessionPhase } from '../src/stores/sessionStore';
 import { createFakeAdapters } from './fakes/createFakeAdapters';
 import { createFakeHttp } from './fakes/createFakeHttp';
@@ -32,16 +31,11 @@ const sessions = [];
 
 afterEach(() => Promise.all(sessions.splice(0).map(closeOpenWorkspace)));
 
-async function closeOpenWorkspace(session) {
-  if (getOpenClient(session)) await closeWorkspace(getOpenClient(session));
-}
-
 export const getOpenClient = (session) => session.store.getState().workspaceClient;
 export const getPhase = (session) => selectSessionPhase(session.store.getState());
 
 /** Routes every API client created from now on to one fake, which is offline by default. */
-export function installFakeHttp() {
-  const http = createFakeHttp();
+export function installFakeHttp(http = createFakeHttp()) {
   axios.defaults.adapter = http.adapter;
   return http;
 }
@@ -60,6 +54,16 @@ export async function createTestSessionClient({
   const session = { ...createSessionClient(adapters), http };
   sessions.push(session);
   await restoreSession(session);
+  return session;
+}
+
+/** Returns a session in which the test workspace `client`, if any, is open. They share `client.http`. */
+export function createSessionForClient(adapters, client) {
+  const session = { ...createSessionClient(adapters), http: installFakeHttp(client?.http) };
+  if (client) {
+    const { workspace, ...credentials } = client.session;
+    session.store.setState({ ...credentials, workspaces: [workspace], workspaceClient: client });
+  }
   return session;
 }
 

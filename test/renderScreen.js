@@ -2,10 +2,13 @@ import { createNavigationContainerRef } from '@react-navigation/native';
 import { render } from '@testing-library/react-native';
 
 import { AppProviders } from '../src/AppProviders';
+import { ServerDataProvider } from '../src/components/ServerDataProvider';
 import { useSettings } from '../src/hooks/useRecords';
+import { SessionContext } from '../src/hooks/useSession';
 import { WorkspaceClientContext } from '../src/hooks/useWorkspaceClient';
 import { AUTH_ROUTES, WORKSPACE_ROUTES } from '../src/navigation/routes';
 import { StackNavigator } from '../src/navigation/StackNavigator';
+import { createSessionForClient } from './createTestSessionClient';
 import { createFakeAdapters } from './fakes/createFakeAdapters';
 
 /** An empty screen below the rendered one, so that going back has a target. */
@@ -52,9 +55,13 @@ export function renderScreen(
 
   const result = render(
     <AppProviders adapters={adapters}>
-      <WorkspaceClientContext value={client}>
-        <TestNavigator ref={navigation} routes={routes} initialState={initialState} />
-      </WorkspaceClientContext>
+      <SessionContext value={createSessionForClient(adapters, client)}>
+        <WorkspaceClientContext value={client}>
+          <ServerDataProvider>
+            <TestNavigator ref={navigation} routes={routes} initialState={initialState} />
+          </ServerDataProvider>
+        </WorkspaceClientContext>
+      </SessionContext>
     </AppProviders>,
     { wrapper },
   );

@@ -25,6 +25,7 @@ import { createStore } from 'zustand/vanilla';
  * @property {ReceivedInvitation[]} invitations
  * @property {Record<string, LocalAccount>} localAccounts by server URL and user id
  * @property {{ email: string, purpose: MailPurpose } | null} mailRequest the newest sign-in mail
+ * @property {{ error: Error | null } | null} linkAttempt set while a link is verified, and after it failed
  * @property {boolean} isPasswordRequested whether to ask for a new password before anything else
  * @property {object | null} workspaceClient the client of the open workspace
  * @property {{ reason: 'expired' | 'signedOut', email: string, unsyncedCount: number } | null} endedSession
@@ -53,19 +54,21 @@ export function createSessionStore(serverUrl) {
     serverUrl,
     localAccounts: {},
     mailRequest: null,
+    linkAttempt: null,
     endedSession: null,
   }));
 }
 
 /**
  * @param {SessionState} state
- * @returns {'restoring' | 'signedOut' | 'settingPassword' | 'withoutWorkspace' | 'inWorkspace'}
+ * @returns {'restoring' | 'signedOut' | 'settingPassword' | 'invited' | 'withoutWorkspace' | 'inWorkspace'}
  */
 export function selectSessionPhase(state) {
   if (!state.isRestored) return 'restoring';
   if (!state.token) return 'signedOut';
   if (state.isPasswordRequested) return 'settingPassword';
-  return state.workspaceClient ? 'inWorkspace' : 'withoutWorkspace';
+  if (state.workspaceClient) return 'inWorkspace';
+  return state.invitations.length > 0 ? 'invited' : 'withoutWorkspace';
 }
 
 function getLocalAccountKey({ serverUrl, user }) {
@@ -110,4 +113,12 @@ export function selectInitialWorkspace(state) {
   const { lastWorkspaceId } = selectLocalAccount(state);
   const workspaces = selectAvailableWorkspaces(state);
   return workspaces.find(({ id }) => id === lastWorkspaceId) ?? workspaces[0];
+}
+
+/**
+ * @param {SessionState} state
+ * @returns {string} the user's name in the last-used workspace, to prefill it for another one
+ */
+export function selectSuggestedDisplayName(state) {
+  return selectInitialWorkspace(state)?.displayName ?? '';
 }

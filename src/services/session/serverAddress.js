@@ -1,6 +1,9 @@
 import { createApiClient } from '../../api/apiClient';
 import { saveSession } from './sessionClient';
 
+/** The address becomes part of a storage's file name, which has a length limit. */
+export const MAX_SERVER_URL_LENGTH = 100;
+
 const SERVER_URL_PATTERN = /^https?:\/\/([\w.-]+|\[[\da-f:]+\])(:\d{1,5})?(\/[^\s?#]*)?$/i;
 
 /**
@@ -13,6 +16,14 @@ export function parseServerUrl(text) {
   const address = text.includes('://') ? text.trim() : `https://${text.trim()}`;
   if (!SERVER_URL_PATTERN.test(address) || !URL.canParse(address)) return null;
   return new URL(address).href.replace(/\/+$/, '');
+}
+
+/**
+ * @param {string} serverUrl
+ * @returns {string} `serverUrl` without the default scheme, for display
+ */
+export function formatServerUrl(serverUrl) {
+  return serverUrl.replace(/^https:\/\//, '');
 }
 
 /**

@@ -33,15 +33,24 @@ export function saveSession(session, values) {
 }
 
 /**
+ * @param {SessionClient} session
+ * @returns {Promise<void>}
+ */
+export async function closeOpenWorkspace(session) {
+  const { workspaceClient } = session.store.getState();
+  if (workspaceClient) await closeWorkspace(workspaceClient);
+}
+
+/**
  * Forgets the token and the user, and closes the open workspace. Its data stays on the device.
  * @param {SessionClient} session
  * @param {{ reason: 'expired' | 'signedOut', unsyncedCount: number }} outcome shown on Sign-in
  * @returns {Promise<void>}
  */
 export async function endSession(session, outcome) {
-  const { user, workspaceClient } = session.store.getState();
+  const { user } = session.store.getState();
   await Promise.all([
-    workspaceClient && closeWorkspace(workspaceClient),
+    closeOpenWorkspace(session),
     session.storage.removeToken(),
     saveSession(session, { ...SIGNED_OUT_STATE, endedSession: { ...outcome, email: user.email } }),
   ]);

@@ -17,6 +17,7 @@ async function startSession(
     invitations,
     isPasswordRequested,
     mailRequest: null,
+    linkAttempt: null,
     endedSession: null,
   });
   // Written last, so that a stored token never pairs with a previous user's stored session.
@@ -46,7 +47,7 @@ export async function signInWithPassword(session, { email, password }) {
  */
 export async function requestSignInMail(session, { email, purpose, language }) {
   await createSessionApi(session).post('/auth/magic', { email: email.trim(), language });
-  await saveSession(session, { mailRequest: { email: email.trim(), purpose } });
+  await saveSession(session, { mailRequest: { email: email.trim(), purpose }, linkAttempt: null });
 }
 
 async function verifySignInMail(session, proof) {
@@ -71,12 +72,22 @@ export function signInWithCode(session, code) {
 }
 
 /**
+ * Reports its progress and failure in `linkAttempt`, since no form is waiting for a link.
  * @param {SessionClient} session
  * @param {string} token a result of `parseSignInLink`
  * @returns {Promise<void>}
  */
-export function signInWithLinkToken(session, token) {
-  return verifySignInMail(session, { token });
+export async function signInWithLinkToken(session, token) {
+  const { linkAttempt } = session.store.getState();
+  const isVerifying = linkAttempt !== null && linkAttempt.error === null;
+  if (isVerifying) return;
+
+  session.store.setState({ linkAttempt: { error: null } });
+  try {
+    await verifySignInMail(session, { token });
+  } catch (error) {
+    session.store.setState({ linkAttempt: { error } });
+  }
 }
 
 /**

@@ -1,0 +1,44 @@
+import { useRef } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorMessage } from '../utils/errorMessage';
+import { useAdapters } from './useAdapters';
+
+/**
+ * Manages a form that is sent straight to the server. A refusal is shown on the field that it
+ * concerns, and any other failure becomes `requestError`.
+ * @param {object} options
+ * @param {Record<string, unknown>} options.defaultValues
+ * @param {(values: object) => Promise<unknown>} options.onSubmit
+ * @param {Record<string, string>} [options.fieldsByErrorCode] for errors that name no field
+ */
+export function useRequestForm({ defaultValues, onSubmit, fieldsByErrorCode = {} }) {
+  const { t } = useTranslation();
+  const { haptics } = useAdapters();
+  const form = useForm({ defaultValues });
+  const isSendingRef = useRef(false);
+
+  /** @param {import('../api/ApiError').ApiError} error */
+  function showError(error) {
+    const fieldName = fieldsByErrorCode[error.code] ?? error.field;
+    const errorPath = fieldName in defaultValues ? fieldName : 'root.request';
+    haptics.notifyError();
+    form.setError(errorPath, { message: getErrorMessage(error, t) }, { shouldFocus: true });
+  }
+
+  async function submit() {
+    if (isSendingRef.current) return;
+    isSendingRef.current = true;
+    await form.handleSubmit((values) => onSubmit(values).catch(showError))();
+    isSendingRef.current = false;
+  }
+
+  return {
+    ...form,
+    submit,
+    showError,
+    isSubmitting: form.formState.isSubmitting,
+    requestError: form.formState.errors.root?.request?.message,
+  };
+}

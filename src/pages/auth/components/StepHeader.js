@@ -1,0 +1,27 @@
+import { AppHeader } from '../../../components/AppHeader';
+import { AppText } from '../../../components/AppText';
+import { createThemedStyles } from '../../../styles/createThemedStyles';
+
+/**
+ * The header of a step between Sign-in and Home. Other props go to `AppHeader`.
+ * @param {{ title: string, subtitle: string }} props
+ */
+export function StepHeader({ title, subtitle, ...headerProps }) {
+  const styles = useStyles();
+
+  return (
+    <AppHeader {...headerProps}>
+      <AppText role="heading" variant="display" color="onHeader" style={styles.title}>
+        {title}
+      </AppText>
+      <AppText variant="input" color="onHeaderSecondary" numberOfLines={3} style={styles.subtitle}>
+        {subtitle}
+      </AppText>
+    </AppHeader>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  title: { marginTop: spacing.xs },
+  subtitle: { marginTop: 6, marginBottom: spacing.xs },
+}));

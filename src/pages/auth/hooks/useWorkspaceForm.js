@@ -1,0 +1,24 @@
+import { useAdapters } from '../../../hooks/useAdapters';
+import { useRequestForm } from '../../../hooks/useRequestForm';
+import { useSession, useSessionState } from '../../../hooks/useSession';
+import { createWorkspace } from '../../../services/session/account';
+import { selectSuggestedDisplayName } from '../../../stores/sessionStore';
+import { getDefaultPaperSize } from '../../../utils/region';
+
+/** Manages the form that creates a workspace, with defaults from the device's locale. */
+export function useWorkspaceForm() {
+  const session = useSession();
+  const { currencyCode, regionCode } = useAdapters().locale.useDeviceLocale();
+  const displayName = useSessionState(selectSuggestedDisplayName);
+
+  return useRequestForm({
+    defaultValues: { name: '', displayName, mode: 'centralized', language: null, currencyCode },
+    onSubmit: (values) =>
+      createWorkspace(session, {
+        ...values,
+        name: values.name.trim(),
+        displayName: values.displayName.trim(),
+        paperSize: getDefaultPaperSize(regionCode),
+      }),
+  });
+}

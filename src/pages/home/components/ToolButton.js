@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { AppText } from '../../../components/AppText';
+import { Circle } from '../../../components/Circle';
+import { Icon } from '../../../components/Icon';
+import { Touchable } from '../../../components/Touchable';
+import { useHasRoute } from '../../../navigation/useHasRoute';
+import { createThemedStyles } from '../../../styles/createThemedStyles';
+import { useTheme } from '../../../styles/useTheme';
+
+/** @param {{ routeName: string, icon: string, label: string }} props */
+export function ToolButton({ routeName, icon, label }) {
+  const { colors, sizes } = useTheme();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const hasRoute = useHasRoute(routeName);
+
+  if (!hasRoute) return null;
+  return (
+    <Touchable onPress={() => navigation.navigate(routeName)} style={styles.button}>
+      <Circle size={sizes.touchTarget} fill={colors.surface} style={styles.circle}>
+        <Icon name={icon} size={22} color="primary" />
+      </Circle>
+      <AppText variant="caption" align="center">
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ shadows }) => ({
+  button: { flexGrow: 1, minWidth: '19.5%', alignItems: 'center', gap: 6 },
+  circle: { boxShadow: shadows.card },
+}));

@@ -1,0 +1,9 @@
+import { createThemedStyles } from '../../../styles/createThemedStyles';
+
+export const useHomeStyles = createThemedStyles(({ spacing }) => ({
+  tiles: { paddingTop: spacing.lg },
+  invitations: { marginBottom: spacing.lg },
+  primaryTiles: { gap: spacing.sm },
+  primaryRow: { flexDirection: 'row', gap: spacing.sm },
+  help: { alignSelf: 'center', marginTop: spacing.sm },
+}));
