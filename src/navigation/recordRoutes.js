@@ -5,7 +5,9 @@
  * screen, uses the generic list and editor.
  * @type {Record<string, { list?: string, editor?: string, detail?: string }>}
  */
-const ROUTE_NAMES_BY_ENTITY_TYPE = {};
+const ROUTE_NAMES_BY_ENTITY_TYPE = {
+  color: { list: 'Colors', editor: 'ColorEditor' },
+};
 
 /**
  * @param {string} entityType

@@ -1,4 +1,5 @@
 import { saveRecord } from './saveRecord';
+import { hasStoredAmounts } from './storedAmounts';
 
 /** @typedef {import('./workspaceClient').WorkspaceClient} WorkspaceClient */
 
@@ -8,6 +9,15 @@ export class AdminRequiredError extends Error {
     super(`Changing the settings requires the role "admin", not "${role}"`);
     this.name = 'AdminRequiredError';
     this.code = 'forbidden';
+  }
+}
+
+export class CurrencyInUseError extends Error {
+  /** @param {string} currencyCode */
+  constructor(currencyCode) {
+    super(`Cannot set currencyCode to ${currencyCode}: the workspace has stored amounts`);
+    this.name = 'CurrencyInUseError';
+    this.code = 'currency_in_use';
   }
 }
 
@@ -36,8 +46,12 @@ export function createSettingsDraft(client, values) {
  * @param {WorkspaceClient} client
  * @param {import('./recordValues').Values} values Only the settings to change.
  * @returns {Promise<import('../stores/recordRow').EntityRecord>} Rejects like `saveRecord`, or with
- *   an `AdminRequiredError`.
+ *   an `AdminRequiredError` or a `CurrencyInUseError`.
  */
 export async function saveSettings(client, values) {
-  return saveRecord(client, createSettingsDraft(client, values));
+  const draft = createSettingsDraft(client, values);
+  if (values.currencyCode && (await hasStoredAmounts(client))) {
+    throw new CurrencyInUseError(values.currencyCode);
+  }
+  return saveRecord(client, draft);
 }

@@ -1,6 +1,7 @@
-import { createTestWorkspace } from '../../test/createTestWorkspace';
+import { createRecord, createTestWorkspace } from '../../test/createTestWorkspace';
 import { listOutboxItems } from '../sync/outbox';
-import { AdminRequiredError, saveSettings } from './settings';
+import { getSettings } from './queryRecords';
+import { AdminRequiredError, CurrencyInUseError, saveSettings } from './settings';
 
 test('a changed setting is queued as one audit entry', async () => {
   const client = await createTestWorkspace({ settings: { paperSize: 'A4' } });
@@ -24,4 +25,19 @@ test('an office user cannot change a setting', async () => {
   const client = await createTestWorkspace({ role: 'user' });
 
   await expect(saveSettings(client, { paperSize: 'Letter' })).rejects.toThrow(AdminRequiredError);
+});
+
+test('a currency can be adopted before the first amount', async () => {
+  const client = await createTestWorkspace({ settings: { currencyCode: 'GBP' } });
+
+  await saveSettings(client, { currencyCode: 'USD' });
+
+  expect(getSettings(client).currencyCode).toBe('USD');
+});
+
+test('a currency cannot be adopted after the first amount', async () => {
+  const client = await createTestWorkspace({ settings: { currencyCode: 'GBP' } });
+  await createRecord(client, 'activity', { code: 'A1', name: 'Survey', defaultRateMinor: 4500 });
+
+  await expect(saveSettings(client, { currencyCode: 'USD' })).rejects.toThrow(CurrencyInUseError);
 });

@@ -120,6 +120,7 @@ export const shadows = {
   cardBottomEdge: '0px 2px 2px -1px rgba(15, 29, 51, 0.08)',
   fab: '0px 6px 16px rgba(15, 29, 51, 0.28)',
   sheet: '0px -4px 24px rgba(15, 29, 51, 0.16)',
+  thumb: '0px 0px 0px 1px rgba(15, 29, 51, 0.14), 0px 2px 5px rgba(15, 29, 51, 0.28)',
 };
 
 export const opacity = { pressed: 0.7, disabled: 0.45 };

@@ -1,3 +1,5 @@
+import { ColorPickerSheet } from '../colors/ColorPickerSheet';
+
 /**
  * @typedef {object} PickerProps
  * @property {boolean} visible
@@ -17,4 +19,6 @@
  * The entity types that have their own picker sheet. Any other type uses `RecordPickerSheet`.
  * @type {Record<string, import('react').ComponentType<PickerProps>>}
  */
-export const PICKER_SHEETS_BY_ENTITY_TYPE = {};
+export const PICKER_SHEETS_BY_ENTITY_TYPE = {
+  color: ColorPickerSheet,
+};

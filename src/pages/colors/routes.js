@@ -1,1 +1,7 @@
-export const routes = [];
+import { ColorEditorScreen } from './ColorEditorScreen';
+import { ColorsScreen } from './ColorsScreen';
+
+export const routes = [
+  { name: 'Colors', component: ColorsScreen, helpTopic: 'color.list' },
+  { name: 'ColorEditor', component: ColorEditorScreen, helpTopic: 'color.editor' },
+];

@@ -1,1 +1,5 @@
-export const routes = [];
+import { SettingsScreen } from './SettingsScreen';
+
+export const routes = [
+  { name: 'Settings', component: SettingsScreen, helpTopic: 'settings.screen' },
+];

@@ -42,6 +42,7 @@ function createDrafts(client, referrers, { sourceId, targetId }) {
  * @param {string} options.sourceId
  * @param {string} options.targetId
  * @param {(progress: { processedCount: number, totalCount: number }) => void} [options.onProgress]
+ *   Called before each batch.
  * @returns {Promise<{ movedCount: number, skippedCount: number }>} A record that is invalid for
  *   another reason, such as a rejected code, is skipped. Rejects with the storage's error, or with
  *   an `AdminRequiredError` before any change when the source color is a default.
@@ -54,13 +55,14 @@ export async function replaceColor(client, { sourceId, targetId, onProgress }) {
   const result = { movedCount: 0, skippedCount: 0 };
   let processedCount = 0;
   for (const batch of splitIntoBatches(referrers, MAX_SAVE_BATCH_SIZE)) {
+    onProgress?.({ processedCount, totalCount: referrers.length });
+    // Waits for queued writes, so that `createDrafts` sees them.
     await loadRecords(client);
     const drafts = createDrafts(client, batch, { sourceId, targetId });
     const movedRecords = await saveRecords(client, drafts.filter(isValid));
     result.movedCount += movedRecords.length;
     result.skippedCount += drafts.length - movedRecords.length;
     processedCount += batch.length;
-    onProgress?.({ processedCount, totalCount: referrers.length });
   }
   return result;
 }

@@ -2,22 +2,12 @@ import { ENTITY_DEFINITIONS, getFieldKind } from '../entities';
 import { loadRecords } from '../sync/loadRecords';
 import { listAuditEntries } from './auditEntries';
 import { listRecords } from './queryRecords';
-import { saveSettings } from './settings';
 
 /** @typedef {import('./workspaceClient').WorkspaceClient} WorkspaceClient */
 
 const AMOUNT_DEFINITIONS = ENTITY_DEFINITIONS.filter(({ fields }) =>
   fields.some(({ kind }) => kind === 'money' || kind === 'percentOrMoney'),
 );
-
-export class CurrencyInUseError extends Error {
-  /** @param {string} currencyCode */
-  constructor(currencyCode) {
-    super(`Cannot set currencyCode to ${currencyCode}: the workspace has stored amounts`);
-    this.name = 'CurrencyInUseError';
-    this.code = 'currency_in_use';
-  }
-}
 
 /** An amount with its own `currencyCode` does not depend on the workspace's. */
 function hasWorkspaceAmount(fields, values) {
@@ -47,15 +37,4 @@ export async function hasStoredAmounts(client) {
     if (entries.length > 0) return true;
   }
   return false;
-}
-
-/**
- * Makes `currencyCode` the workspace's currency.
- * @param {WorkspaceClient} client
- * @param {string} currencyCode ISO 4217
- * @returns {Promise<void>} Rejects like `saveSettings`, or with a `CurrencyInUseError`.
- */
-export async function adoptCurrency(client, currencyCode) {
-  if (await hasStoredAmounts(client)) throw new CurrencyInUseError(currencyCode);
-  await saveSettings(client, { currencyCode });
 }

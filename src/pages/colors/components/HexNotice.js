@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '../../../components/Notice';
+import { useRecordNavigation } from '../../../hooks/useRecordNavigation';
+import { useRecords } from '../../../hooks/useRecords';
+import { findSimilarColor } from '../../../utils/colorComparison';
+import { SwatchPair } from './SwatchPair';
+
+/**
+ * Reports on the hex field: its error, a similar color, or neither. There is always a notice, so
+ * that the sliders below it do not shift during a drag.
+ * @param {object} props
+ * @param {string} props.colorId The color being edited.
+ * @param {import('../hooks/useColorInput').ColorInput} props.input
+ * @param {Map<string, number>} props.usageCounts
+ */
+export function HexNotice({ colorId, input: { text, hex, error, isErrorShown }, usageCounts }) {
+  const { t } = useTranslation();
+  const otherColors = useRecords('color').filter(({ id }) => id !== colorId);
+
+  if (error) {
+    const message = t(`colors.hexErrors.${error.code}`, error);
+    return isErrorShown ? (
+      <Notice tone="error" title={t('errors.invalid_hex')} message={message} />
+    ) : (
+      <Notice tone="neutral" icon="pound" title={t('colors.editor.incomplete')} message={message} />
+    );
+  }
+
+  const similarColor = findSimilarColor(hex, otherColors);
+  if (similarColor) {
+    const usageCount = usageCounts.get(similarColor.id);
+    return <SimilarColorNotice hex={hex} color={similarColor} usageCount={usageCount} />;
+  }
+  return (
+    <Notice
+      tone="success"
+      title={t('colors.editor.distinctTitle')}
+      message={t(text === hex ? 'colors.editor.distinctMessage' : 'colors.editor.savedAs', { hex })}
+    />
+  );
+}
+
+function SimilarColorNotice({ hex, color, usageCount }) {
+  const { t } = useTranslation();
+  const { openEditor } = useRecordNavigation();
+  const { name } = color;
+  const details = [
+    color.hex,
+    usageCount ? t('colors.usageCount', { count: usageCount }) : t('colors.unused'),
+    !color.active && t('records.tags.inactive'),
+  ];
+
+  return (
+    <Notice
+      tone="warning"
+      leading={<SwatchPair leftHex={hex} rightHex={color.hex} />}
+      title={t(hex === color.hex ? 'colors.editor.sameAs' : 'colors.editor.closeTo', { name })}
+      message={details.filter(Boolean).join(' · ')}
+      action={{ label: t('colors.editor.open', { name }), onPress: () => openEditor(color) }}
+    />
+  );
+}

@@ -1,0 +1,82 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { ColorChooser } from '../../../components/colors/ColorChooser';
+import { EmptyState } from '../../../components/EmptyState';
+import { Notice } from '../../../components/Notice';
+import { useRecordNavigation } from '../../../hooks/useRecordNavigation';
+import { useRecords, useRecordsQuery, useSettings } from '../../../hooks/useRecords';
+import { useMembership } from '../../../hooks/useSync';
+import { findDefaultSettings } from '../../../services/colors/colorDefaults';
+import { listColorReferrers } from '../../../services/colors/replaceColor';
+import { createThemedStyles } from '../../../styles/createThemedStyles';
+import { getSaveErrorMessage } from '../../../utils/saveErrorMessage';
+
+/**
+ * The first step of "Replace with…", or the reason why it cannot start.
+ * @param {{ replacement: import('../hooks/useColorReplacement').ColorReplacement }} props
+ */
+export function ReplacementChoice({ replacement: { state, selectTarget, moveReferrers } }) {
+  const { source, target, error } = state;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { isAdmin } = useMembership();
+  const { openNewRecord } = useRecordNavigation();
+  const isDefault = findDefaultSettings(useSettings(), source.id).length > 0;
+  const isOffered = (color) => color.active && color.id !== source.id;
+  const hasTargets = useRecords('color').some(isOffered);
+  const count = useRecordsQuery(
+    useCallback((client) => listColorReferrers(client, source.id).length, [source.id]),
+  );
+
+  if (isDefault && !isAdmin) {
+    return (
+      <EmptyState
+        compact
+        icon="lock-outline"
+        title={t('colors.replace.adminOnlyTitle')}
+        message={t('colors.replace.adminOnlyMessage', { name: source.name })}
+      />
+    );
+  }
+  if (!hasTargets) {
+    return (
+      <EmptyState
+        compact
+        icon="palette-outline"
+        title={t('colors.replace.noColorsTitle')}
+        message={t('colors.replace.noColorsMessage')}
+        action={{ label: t('entities.color.add'), onPress: () => openNewRecord('color') }}
+      />
+    );
+  }
+  return (
+    <>
+      <ColorChooser isOffered={isOffered} selectedId={target?.id} onSelect={selectTarget} />
+      <View style={styles.footer}>
+        {error && (
+          <Notice
+            tone="error"
+            title={t('colors.replace.failed')}
+            message={getSaveErrorMessage(error, t)}
+          />
+        )}
+        <AppText variant="bodySmall" color="textSecondary" align="center">
+          {t(isDefault ? 'colors.replace.defaultConsequence' : 'colors.replace.consequence')}
+        </AppText>
+        <Button
+          label={t('colors.replace.confirm', { count })}
+          disabled={!target}
+          onPress={moveReferrers}
+        />
+      </View>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  footer: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
+}));
