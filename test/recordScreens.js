@@ -16,7 +16,7 @@ export async function renderEditor(client, { entityType, id }) {
 
 /** Waits for the form's asynchronous validation and the fake storage's writes. */
 export function flushUpdates() {
-  return act(() => new Promise((resolve) => setTimeout(resolve)));
+  return act(async () => {});
 }
 
 export async function pressElement(element) {

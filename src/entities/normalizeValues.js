@@ -1,18 +1,6 @@
+import { parseHexInput } from '../utils/hexInput';
 import { sanitizeText } from '../utils/text';
 import { getFieldDefinition } from './index';
-
-const HEX_INPUT_PATTERN = /^#?([0-9A-F]{3}|[0-9A-F]{6})$/;
-
-/**
- * Converts a pasted color (no #, lower case, spaces, three digits) to `#RRGGBB`.
- * @param {string} text
- * @returns {string} `text` unchanged when it is not a color, so that validation reports it.
- */
-export function normalizeHex(text) {
-  const digits = text.replace(/\s/g, '').toUpperCase().match(HEX_INPUT_PATTERN)?.[1];
-  if (!digits) return text;
-  return `#${digits.length === 3 ? digits.replace(/./g, '$&$&') : digits}`;
-}
 
 /**
  * @param {import('./types').FieldKind | undefined} kind
@@ -27,7 +15,7 @@ function normalizeValue(kind, value) {
   if (typeof value !== 'string') return value;
   const text = sanitizeText(value);
   if (text === '') return null;
-  return kind === 'hex' ? normalizeHex(text) : text;
+  return kind === 'hex' ? (parseHexInput(text).hex ?? text) : text;
 }
 
 /**

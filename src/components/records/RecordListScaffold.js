@@ -37,6 +37,7 @@ function useHasAnyRecord({ entityType, totalCount }) {
  * @param {import('../../hooks/useRecordList').RecordList} props.list
  * @param {import('react').ComponentType} [props.Row] Replaces `RecordRow`, and takes its props.
  * @param {import('react').ReactNode} [props.filters] Replaces `RecordFilters`.
+ * @param {string} [props.filterHelpTopic] For `filters` that open no sheet with help of its own.
  * @param {() => void} [props.onAdd] Replaces opening an empty editor.
  * @param {object} [props.emptyStateAction] `Button` props of the empty state's second button.
  * @param {(record: object) => object | undefined} [props.getInUseAction] Returns a further action
@@ -46,6 +47,7 @@ export function RecordListScaffold({
   list,
   Row,
   filters,
+  filterHelpTopic,
   onAdd,
   emptyStateAction,
   getInUseAction,
@@ -73,6 +75,7 @@ export function RecordListScaffold({
     >
       {hasAnyRecord && (
         <FilterBar
+          helpTopic={filterHelpTopic}
           sort={{
             label: sortLabel,
             accessibilityLabel: t('records.sort.label', { order: sortLabel }),
