@@ -7,6 +7,7 @@
  */
 const ROUTE_NAMES_BY_ENTITY_TYPE = {
   color: { list: 'Colors', editor: 'ColorEditor' },
+  settings: { editor: 'Settings' },
 };
 
 /**

@@ -1,1 +1,3 @@
-export const routes = [];
+import { SyncScreen } from './SyncScreen';
+
+export const routes = [{ name: 'Sync', component: SyncScreen, helpTopic: 'sync.screen' }];

@@ -8,10 +8,10 @@ import { createEntryMatcher } from './searchEntries';
 /** @typedef {import('./describeValue').TextContext} TextContext */
 
 /**
- * The last `count` days or months, all dates, or a range of calendar dates with optional ends.
+ * The last `count` days or months, all dates, or a range of calendar dates with an optional start.
  *
  * @typedef {{ type: 'days' | 'months', count: number } | { type: 'all' }
- *   | { type: 'custom', fromDate: string | null, toDate: string | null }} Period
+ *   | { type: 'custom', fromDate: string | null, toDate: string }} Period
  */
 
 /**
@@ -90,11 +90,10 @@ export function createAuditFilter(selection, today, context) {
 export function describePeriod(period, { t, formatters }) {
   if (period.type === 'days' && period.count === 1) return t('audit.periods.today');
   if (period.type !== 'custom') return t(`audit.periods.${period.type}`, { count: period.count });
-  const from = period.fromDate && formatters.formatDate(period.fromDate);
-  const to = period.toDate && formatters.formatDate(period.toDate);
-  if (from === to) return from ?? t('audit.periods.all');
-  if (from && to) return t('audit.periods.between', { from, to });
-  return from ? t('audit.periods.since', { from }) : t('audit.periods.until', { to });
+  const to = formatters.formatDate(period.toDate);
+  if (period.fromDate === null) return t('audit.periods.until', { to });
+  if (period.fromDate === period.toDate) return to;
+  return t('audit.periods.between', { from: formatters.formatDate(period.fromDate), to });
 }
 
 function getWarningsKey({ isFlagged, hasConflicts }) {

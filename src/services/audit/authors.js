@@ -1,3 +1,4 @@
+import { sortByValue } from '../../utils/sorting';
 import { createSortKey } from '../../utils/text';
 import { listAuditEntries } from '../auditEntries';
 
@@ -30,7 +31,11 @@ export async function listAuthors(client) {
   }
 
   const { userNames, membership } = client.syncStore.getState().checkpoint;
-  return Object.entries({ ...userNames, [client.session.user.id]: membership.displayName })
-    .map(([id, name]) => ({ id, name, kind: kindsById.get(id) ?? 'member' }))
-    .sort((a, b) => (createSortKey(a.name) < createSortKey(b.name) ? -1 : 1));
+  const namesById = { ...userNames, [client.session.user.id]: membership.displayName };
+  const authors = Object.entries(namesById).map(([id, name]) => ({
+    id,
+    name,
+    kind: kindsById.get(id) ?? 'member',
+  }));
+  return sortByValue(authors, (author) => createSortKey(author.name));
 }

@@ -15,14 +15,6 @@ import {
 
 const LATE_ARRIVAL_MS = 10 * 60 * 1000;
 
-/** The field that each event's label already describes. */
-const IMPLIED_FIELD_NAMES = {
-  deleted: 'deleted',
-  restored: 'deleted',
-  deactivated: 'active',
-  reactivated: 'active',
-};
-
 /** @typedef {import('../auditEntries').TrailEntry} TrailEntry */
 /** @typedef {import('./describeValue').DescribedValue} DescribedValue */
 /** @typedef {import('./describeValue').TextContext} TextContext */
@@ -34,7 +26,6 @@ const IMPLIED_FIELD_NAMES = {
  * @property {DescribedValue | null} oldValue Null in a create.
  * @property {DescribedValue | null} newValue Null for the last values of a deleted record.
  * @property {boolean} isApplied False when the new value lost to a later edit.
- * @property {boolean} isImplied Whether `eventLabel` already says what happened to the field.
  * @property {string | null} conflictText Which value was kept, and why.
  */
 
@@ -82,7 +73,6 @@ export function describeFields(entry, context) {
   const newRecord = { ...oldRecord, ...getAppliedValues(entry) };
   const authorOldRecord = { ...oldRecord, ...entry.oldValues };
   const authorNewRecord = { ...authorOldRecord, ...newValues };
-  const impliedFieldName = IMPLIED_FIELD_NAMES[getEntryEvent(entry)];
 
   return sortFieldNames(entityType, listFieldNames(entry, oldValues)).map((name) => {
     const describeIn = (record) => describeValue(record, name, recordLabels, context);
@@ -100,10 +90,19 @@ export function describeFields(entry, context) {
       oldValue: action === 'create' ? null : describeIn(oldRecord),
       newValue: name in newValues ? describeIn(isApplied ? newRecord : authorNewRecord) : null,
       isApplied,
-      isImplied: name === impliedFieldName,
       conflictText: name in entry.conflicts ? describeConflict() : null,
     };
   });
+}
+
+/**
+ * @param {Pick<TrailEntry, 'entityType' | 'entityId' | 'recordLabels'>} entry
+ * @param {TextContext['t']} t
+ * @returns {string} The name that the record had then, or else its type's.
+ */
+export function getEntryTitle({ entityType, entityId, recordLabels }, t) {
+  const name = entityType === 'settings' ? undefined : recordLabels[entityId]?.name;
+  return name || getAuditedTypeName(entityType, t);
 }
 
 /**
@@ -120,7 +119,7 @@ export function describeEntry(entry, context) {
   const isSettings = entry.entityType === 'settings';
   const event = getEntryEvent(entry);
   return {
-    title: (!isSettings && name) || getAuditedTypeName(entry.entityType, t),
+    title: getEntryTitle(entry, t),
     code: code === name ? undefined : code,
     typeName: getAuditedTypeName(isSettings ? 'workspace' : entry.entityType, t),
     event,

@@ -71,6 +71,15 @@ const EXPLAINERS_BY_ERROR_CODE = {
 };
 
 /**
+ * @param {{ code: string }} error
+ * @param {import('./describeValue').TextContext['t']} t
+ * @returns {string} A few words.
+ */
+export function getFailureReason({ code }, t) {
+  return t([`sync.reasons.${code}`, `errors.${code}`, 'sync.reasons.unknown']);
+}
+
+/**
  * Says why the server refused a change, and what the user can do about it.
  *
  * @param {import('../workspaceClient').WorkspaceClient} client
@@ -79,7 +88,7 @@ const EXPLAINERS_BY_ERROR_CODE = {
  * @returns {DescribedFailure}
  */
 export function describeFailure(client, { change, error }, t) {
-  const reason = t([`sync.reasons.${error.code}`, `errors.${error.code}`, 'sync.reasons.unknown']);
+  const reason = getFailureReason(error, t);
   const record = getRecord(client, change.entityType, change.entityId);
   if (!record) return { reason, explanation: t('sync.causes.recordMissing'), remedies: ['retry'] };
 

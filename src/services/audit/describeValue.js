@@ -4,6 +4,7 @@ import { getEntityName, getEntityTitle, getFieldLabel } from '../../entities/lab
 
 /** The entity types of the entries that the server writes. They have no records or definitions. */
 export const ACCOUNT_ENTITY_TYPES = ['workspace', 'member', 'appToken'];
+const ACCOUNT_ENUM_FIELD_NAMES = ['role', 'access'];
 
 /** @typedef {Pick<import('../../entities/types').FormatContext, 't' | 'formatters'>} TextContext */
 /** @typedef {import('../auditEntries').TrailEntry['recordLabels']} RecordLabels */
@@ -79,8 +80,9 @@ export function describeValue(record, fieldName, recordLabels, { t, formatters }
     const { name, hex } = recordLabels[value];
     return { text: name, isEmpty: false, hex };
   }
-  if (record.entityType === 'member' && fieldName === 'role' && value) {
-    return { text: t(`audit.roles.${value}`, { defaultValue: value }), isEmpty: false };
+  if (isAccountType(record.entityType) && ACCOUNT_ENUM_FIELD_NAMES.includes(fieldName) && value) {
+    const optionKey = `audit.accountOptions.${fieldName}.${value}`;
+    return { text: t(optionKey, { defaultValue: value }), isEmpty: false };
   }
 
   const text = formatFieldValue(record, fieldName, {

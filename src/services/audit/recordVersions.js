@@ -38,8 +38,13 @@ export function getRecordVersion(history, entryIndex) {
   };
 }
 
+function getStatus(active, deleted) {
+  if (deleted) return 'deleted';
+  return active === false ? 'inactive' : 'active';
+}
+
 /**
- * Describes every field of a version, the empty ones included, in editor order.
+ * Describes the status and every field of a version, the empty ones included, in editor order.
  *
  * @param {RecordVersion} version
  * @param {import('./describeValue').TextContext} context
@@ -47,10 +52,20 @@ export function getRecordVersion(history, entryIndex) {
  */
 export function describeRecordVersion({ record, recordLabels, changedFieldNames }, context) {
   const { entityType, active, deleted, ...values } = record;
-  return Object.keys(values).map((name) => ({
+  const fields = Object.keys(values).map((name) => ({
     name,
     label: getAuditedFieldLabel(entityType, name, context.t),
     value: describeValue(record, name, recordLabels, context),
     isChanged: changedFieldNames.includes(name),
   }));
+  const statusField = {
+    name: 'active',
+    label: context.t('audit.version.status'),
+    value: {
+      text: context.t(`audit.version.statuses.${getStatus(active, deleted)}`),
+      isEmpty: false,
+    },
+    isChanged: changedFieldNames.includes('active') || changedFieldNames.includes('deleted'),
+  };
+  return [statusField, ...fields];
 }

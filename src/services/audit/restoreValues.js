@@ -10,7 +10,8 @@ import { getEntryStatus, getOldValues, isSuperseded } from './entryValues';
 /** @typedef {import('../auditEntries').TrailEntry} TrailEntry */
 /** @typedef {import('../saveRecord').Draft} Draft */
 
-const READ_ONLY_ENTITY_TYPES = ['relatedQuote', 'relatedInvoice'];
+/** Other suite apps write these types; this app only reads them. */
+export const RELATED_ENTITY_TYPES = ['relatedQuote', 'relatedInvoice'];
 
 /** The file fields describe the stored file, and every stored amount is in `currencyCode`. */
 const UNRESTORABLE_FIELD_NAMES = [
@@ -25,9 +26,7 @@ const UNRESTORABLE_FIELD_NAMES = [
 
 function canWrite(client, entityType) {
   const { role } = client.syncStore.getState().checkpoint.membership;
-  return entityType === 'settings'
-    ? role === 'admin'
-    : !READ_ONLY_ENTITY_TYPES.includes(entityType);
+  return entityType === 'settings' ? role === 'admin' : !RELATED_ENTITY_TYPES.includes(entityType);
 }
 
 function isRestorable(entityType, fieldName) {
@@ -89,7 +88,7 @@ function getCurrentLabels(client, entityType, { oldValues, newValues }) {
 /**
  * @typedef {object} RestorePreview
  * @property {import('./describeEntry').DescribedField[]} fields From the current value to the draft's.
- * @property {boolean} restoresRecord Whether the record is deleted now.
+ * @property {import('../../stores/recordRow').EntityRecord} record As it is now.
  * @property {{ fieldName: string, code: string, params?: object, blockingRecord?: object }[]} errors
  */
 
@@ -99,11 +98,12 @@ function getCurrentLabels(client, entityType, { oldValues, newValues }) {
  * @param {WorkspaceClient} client
  * @param {Draft} draft
  * @param {import('./describeValue').TextContext} context
- * @returns {RestorePreview}
+ * @returns {RestorePreview | null} Null when the record no longer exists.
  */
 export function previewRestore(client, draft, context) {
   const { entityType } = draft;
   const record = getRecord(client, entityType, draft.id);
+  if (!record) return null;
   const restoredRecord = { ...record, ...draft.values };
   const patch = diffValues(entityType, record, restoredRecord);
   const recordLabels = getCurrentLabels(client, entityType, patch);
@@ -112,7 +112,7 @@ export function previewRestore(client, draft, context) {
       { entityType, action: 'update', ...patch, conflicts: {}, recordLabels, unitValues: record },
       context,
     ),
-    restoresRecord: record.deleted,
+    record,
     errors: Object.entries(validateRecord(client, draft)).map(([fieldName, error]) => ({
       ...error,
       fieldName,

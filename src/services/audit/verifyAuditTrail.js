@@ -5,7 +5,7 @@ const VERIFY_TIMEOUT_MS = 300_000;
  * Has the server recompute the hash chain and replay the entries against its records.
  *
  * @param {import('../workspaceClient').WorkspaceClient} client
- * @returns {Promise<import('../../api/generated/types').components['schemas']['VerifyResponse']>}
+ * @returns {Promise<import('../../api/generated/types').components['schemas']['AuditVerification']>}
  *   Rejects with an `ApiError`.
  */
 export async function verifyAuditTrail(client) {

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+
+import { getRecordLabel } from '../../entities';
+import { getFieldLabel } from '../../entities/labels';
+import { useRecordNavigation } from '../../hooks/useRecordNavigation';
+import { getErrorMessage } from '../../utils/errorMessage';
+import { Notice } from '../Notice';
+
+/**
+ * Says why old values cannot be saved, and opens the record in which to remove the cause.
+ * @param {object} props
+ * @param {import('../../services/saveRecord').Draft} props.draft
+ * @param {import('../../services/audit/restoreValues').RestorePreview['errors'][number]} props.error
+ */
+export function RestoreErrorNotice({ draft, error }) {
+  const { t } = useTranslation();
+  const { openEditor } = useRecordNavigation();
+  const { code, fieldName, blockingRecord } = error;
+
+  return (
+    <Notice
+      tone="error"
+      title={t('common.labelWithValue', {
+        label: getFieldLabel(draft.entityType, fieldName, t),
+        value:
+          code === 'reference_not_found' ? t('audit.events.deleted') : getErrorMessage(error, t),
+      })}
+      message={
+        blockingRecord
+          ? t(`audit.restore.blockers.${code}`, { name: getRecordLabel(blockingRecord) })
+          : t('audit.restore.blockers.otherValues')
+      }
+      action={{
+        label: t('audit.restore.openBlocker'),
+        onPress: () => openEditor(blockingRecord ?? draft),
+      }}
+    />
+  );
+}

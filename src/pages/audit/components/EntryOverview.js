@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { EventIcon } from '../../../components/audit/EventIcon';
+import { Card } from '../../../components/Card';
+import { ListRow } from '../../../components/ListRow';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { createThemedStyles } from '../../../styles/createThemedStyles';
+import { useOpenEntryRecord } from '../hooks/useOpenEntryRecord';
+
+function Fact({ label, value, note }) {
+  const styles = useStyles();
+
+  return (
+    <View accessible style={styles.fact}>
+      <AppText color="textSecondary" style={styles.label}>
+        {label}
+      </AppText>
+      <View style={styles.value}>
+        <AppText weight="medium">{value}</AppText>
+        {note && (
+          <AppText variant="bodySmall" color="textSecondary">
+            {note}
+          </AppText>
+        )}
+      </View>
+    </View>
+  );
+}
+
+/**
+ * The record of an entry, and who changed it, when and in which app.
+ * @param {object} props
+ * @param {import('../../../services/auditEntries').TrailEntry} props.entry
+ * @param {import('../../../services/audit/describeEntry').DescribedEntry} props.description
+ */
+export function EntryOverview({ entry, description }) {
+  const { title, code, typeName, event, eventLabel, userName, appName, isLate } = description;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatInstant } = useFormatters();
+  const openRecord = useOpenEntryRecord(entry);
+
+  return (
+    <Card dividerInset={0}>
+      <ListRow
+        leading={<EventIcon event={event} isFlagged={entry.flagged} />}
+        title={title}
+        subtitle={`${code ? `${typeName} ${code}` : typeName} · ${eventLabel}`}
+        numberOfLines={4}
+        chevron={Boolean(openRecord)}
+        onPress={openRecord}
+      />
+      <View style={styles.facts}>
+        <Fact label={t('audit.entry.by')} value={userName} />
+        <Fact
+          label={t('audit.entry.when')}
+          value={formatInstant(entry.at, 'dateTimeWithSeconds')}
+        />
+        {isLate && (
+          <Fact
+            label={t('audit.entry.received')}
+            value={formatInstant(entry.receivedAt, 'dateTimeWithSeconds')}
+            note={t('audit.entry.lateNote')}
+          />
+        )}
+        <Fact label={t('audit.entry.app')} value={appName} />
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  facts: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  fact: { flexDirection: 'row' },
+  label: { minWidth: 52, paddingRight: spacing.sm },
+  value: { flex: 1 },
+}));

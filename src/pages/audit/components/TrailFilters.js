@@ -1,0 +1,57 @@
+import { useState } from 'react';
+
+import { FilterBar } from '../../../components/FilterBar';
+import { FilterChip } from '../../../components/FilterChip';
+import { ListFilterSheet } from './ListFilterSheet';
+import { PeriodFilterSheet } from './PeriodFilterSheet';
+import { UserFilterSheet } from './UserFilterSheet';
+import { WarningsFilterSheet } from './WarningsFilterSheet';
+
+/**
+ * @typedef {object} FilterSheetProps
+ * @property {boolean} visible
+ * @property {() => void} onDismiss
+ * @property {import('../../../services/audit/auditSelection').AuditSelection} selection
+ * @property {import('../hooks/useAuditSelection').AuditSelectionState['updateSelection']} onChange
+ */
+
+const FILTERS = [
+  { name: 'list', Sheet: ListFilterSheet, isApplied: ({ entityType }) => entityType !== null },
+  { name: 'user', Sheet: UserFilterSheet, isApplied: ({ author }) => author !== null },
+  { name: 'period', Sheet: PeriodFilterSheet, isApplied: ({ period }) => period.type !== 'all' },
+  {
+    name: 'warnings',
+    Sheet: WarningsFilterSheet,
+    isApplied: ({ isFlagged, hasConflicts }) => isFlagged || hasConflicts,
+  },
+];
+
+/** @param {{ selectionState: import('../hooks/useAuditSelection').AuditSelectionState }} props */
+export function TrailFilters({ selectionState: { selection, labels, updateSelection } }) {
+  const [openFilterName, setOpenFilterName] = useState(null);
+
+  return (
+    <>
+      <FilterBar>
+        {FILTERS.map(({ name, isApplied }) => (
+          <FilterChip
+            key={name}
+            dropdown
+            label={labels[name]}
+            selected={isApplied(selection)}
+            onPress={() => setOpenFilterName(name)}
+          />
+        ))}
+      </FilterBar>
+      {FILTERS.map(({ name, Sheet }) => (
+        <Sheet
+          key={name}
+          visible={openFilterName === name}
+          onDismiss={() => setOpenFilterName(null)}
+          selection={selection}
+          onChange={updateSelection}
+        />
+      ))}
+    </>
+  );
+}
