@@ -32,6 +32,6 @@ export function compressImage(client, sourceUri) {
     const dimensions = limitDimensions(await imageManipulator.getDimensions(sourceUri), maxSide);
     const uri = await imageManipulator.encodeImage(sourceUri, { ...dimensions, mimeType, quality });
     await files.remove(sourceUri);
-    return { uri, mimeType, ...dimensions, sizeBytes: await files.getSize(uri) };
+    return { uri, mimeType, ...dimensions, sizeBytes: await checkFileSize(client.adapters, uri) };
   });
 }
