@@ -1,4 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
+import { act } from '@testing-library/react-native';
+import { VirtualizedList } from 'react-native';
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
@@ -18,3 +20,9 @@ jest.mock('react-native-worklets', () => ({
 
 // `App` loads the icon font before the first render. Screens rendered without it must not load it.
 require('@react-native-vector-icons/common').setDynamicLoadingEnabled(false);
+
+// VirtualizedList renders further rows from a timer, which may fire outside any `act` scope.
+const { setState } = VirtualizedList.prototype;
+VirtualizedList.prototype.setState = function setStateInAct(...parameters) {
+  act(() => setState.apply(this, parameters));
+};

@@ -96,7 +96,7 @@ export function AppHeader({
   );
 }
 
-const useStyles = createThemedStyles(({ radii, spacing }) => ({
+const useStyles = createThemedStyles(({ radii, sizes, spacing }) => ({
   // zIndex lets a banner that follows the header extend behind its rounded corners.
   header: {
     zIndex: 1,
@@ -104,7 +104,7 @@ const useStyles = createThemedStyles(({ radii, spacing }) => ({
     borderBottomRightRadius: radii.header,
   },
   row: {
-    minHeight: 60,
+    minHeight: sizes.headerHeight,
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: spacing.sm,

@@ -12,10 +12,10 @@ import { Circle } from './Circle';
  * @param {number} [props.size]
  */
 export function Avatar({ name, tint, tone = 'neutral', size = 40, style }) {
-  const { label, fill } = useTintColors(tint, tone);
+  const { label, fill, needsBorder } = useTintColors(tint, tone);
 
   return (
-    <Circle size={size} fill={fill} style={style}>
+    <Circle size={size} fill={fill} borderColor={needsBorder && 'fieldBorder'} style={style}>
       <AppText
         aria-hidden
         allowFontScaling={false}

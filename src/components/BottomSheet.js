@@ -14,11 +14,14 @@ import { useBottomPadding } from '../hooks/useBottomPadding';
 import { createThemedStyles } from '../styles/createThemedStyles';
 import { durations, sizes, spacing } from '../styles/tokens';
 import { AnimatedModal, useModalProgress } from './AnimatedModal';
+import { ScrollFade } from './ScrollFade';
 import { SheetHeader } from './SheetHeader';
 
 const DRAG_START_DISTANCE = 8;
 const DISMISS_DISTANCE = 96;
 const DISMISS_VELOCITY = 900;
+/** In a shorter window the sheet may also cover the screen's header. */
+const SHORT_WINDOW_HEIGHT = 700;
 
 /**
  * A modal sheet that closes by a drag on its header, the scrim, its close button or Android back.
@@ -65,7 +68,8 @@ function useDragToDismiss(onDismiss) {
 function SheetPanel({ scrollable = true, tall, contentKey, footer, children, ...headerProps }) {
   const styles = useStyles();
   const frame = useSafeAreaFrame();
-  const maxHeight = frame.height - useSafeAreaInsets().top - spacing.xxl;
+  const topGap = frame.height < SHORT_WINDOW_HEIGHT ? spacing.sm : sizes.headerHeight;
+  const maxHeight = frame.height - useSafeAreaInsets().top - topGap;
   const width = Math.min(frame.width, sizes.maxContentWidth);
   const bottomPadding = useBottomPadding();
   const progress = useModalProgress();
@@ -104,6 +108,7 @@ function SheetPanel({ scrollable = true, tall, contentKey, footer, children, ...
         ) : (
           children
         )}
+        <ScrollFade color="surface" size={spacing.sm} />
       </View>
       {footer && <View style={styles.footer}>{footer}</View>}
     </Animated.View>

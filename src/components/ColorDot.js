@@ -1,5 +1,4 @@
 import { useTintColors } from '../hooks/useTintColors';
-import { createThemedStyles } from '../styles/createThemedStyles';
 import { Circle } from './Circle';
 
 /**
@@ -7,12 +6,7 @@ import { Circle } from './Circle';
  * @param {{ hex: string, size?: number }} props
  */
 export function ColorDot({ hex, size = 14 }) {
-  const styles = useStyles();
   const { needsBorder } = useTintColors(hex);
 
-  return <Circle size={size} fill={hex} style={needsBorder && styles.bordered} />;
+  return <Circle size={size} fill={hex} borderColor={needsBorder && 'outline'} />;
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  bordered: { borderWidth: 1, borderColor: colors.outline },
-}));

@@ -4,7 +4,10 @@ import { createThemedStyles } from '../styles/createThemedStyles';
 import { AppText } from './AppText';
 import { HelpButton } from './HelpButton';
 import { Icon } from './Icon';
+import { ScrollFade } from './ScrollFade';
 import { Touchable } from './Touchable';
+
+const FADE_WIDTH = 12;
 
 /**
  * A horizontally scrolling row of `FilterChip`s between the header and a list.
@@ -17,14 +20,17 @@ export function FilterBar({ sort, helpTopic, children }) {
 
   return (
     <View style={styles.bar}>
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.chips}
-      >
-        {children}
-      </ScrollView>
+      <View style={styles.scroller}>
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="handled"
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.chips}
+        >
+          {children}
+        </ScrollView>
+        <ScrollFade horizontal size={FADE_WIDTH} />
+      </View>
       {sort && (
         <Touchable
           aria-label={sort.accessibilityLabel}
@@ -44,7 +50,8 @@ export function FilterBar({ sort, helpTopic, children }) {
 
 const useStyles = createThemedStyles(({ sizes, spacing }) => ({
   bar: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.xs },
-  chips: { alignItems: 'center', paddingLeft: spacing.md, paddingRight: spacing.xs },
+  scroller: { flex: 1 },
+  chips: { alignItems: 'center', paddingLeft: spacing.md, paddingRight: spacing.sm },
   sort: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,

@@ -32,6 +32,7 @@ export function FormField({
   const inputRef = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
   const hasValue = Boolean(value);
+  const isInUse = hasValue || isFocused;
   useImperativeHandle(ref, () => inputRef.current, []);
 
   const handleFocus = (event) => {
@@ -70,9 +71,9 @@ export function FormField({
         value={value ?? ''}
         onFocus={handleFocus}
         onBlur={handleBlur}
-        style={inputProps.multiline && styles.multiline}
+        style={inputProps.multiline && isInUse && styles.multiline}
       />
-      {Boolean(suffix) && (hasValue || isFocused) && (
+      {Boolean(suffix) && isInUse && (
         <AppText variant="input" color="textSecondary">
           {suffix}
         </AppText>

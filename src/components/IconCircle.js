@@ -11,10 +11,10 @@ import { Icon } from './Icon';
  * @param {number} [props.size]
  */
 export function IconCircle({ icon, tint, tone = 'primary', size = 40, style }) {
-  const { label, fill } = useTintColors(tint, tone);
+  const { label, fill, needsBorder } = useTintColors(tint, tone);
 
   return (
-    <Circle size={size} fill={fill} style={style}>
+    <Circle size={size} fill={fill} borderColor={needsBorder && 'fieldBorder'} style={style}>
       <Icon name={icon} size={Math.round(size * 0.53)} color={label} />
     </Circle>
   );

@@ -105,6 +105,7 @@ export const radii = { tag: 6, field: 12, card: 16, header: 24, sheet: 28, full:
 
 export const sizes = {
   touchTarget: 48,
+  headerHeight: 60,
   maxContentWidth: 680,
   maxFontScale: 2,
   scrollFadeHeight: 44,

@@ -21,7 +21,6 @@ import { GROUPS_BY_AREA } from '../topics/topicGroups';
  */
 export function TopicAreas({ topics }) {
   const { t } = useTranslation();
-  const [expandedGroup, setExpandedGroup] = useState(null);
 
   return (
     <FormScrollView contentContainerStyle={styles.areas}>
@@ -34,8 +33,6 @@ export function TopicAreas({ topics }) {
                 key={group.id}
                 group={group}
                 topics={topics.filter((topic) => topic.group === group)}
-                isExpanded={group === expandedGroup}
-                onToggle={() => setExpandedGroup(group === expandedGroup ? null : group)}
               />
             ))}
           </Card>
@@ -45,9 +42,10 @@ export function TopicAreas({ topics }) {
   );
 }
 
-function TopicGroupRows({ group, topics, isExpanded, onToggle }) {
+function TopicGroupRows({ group, topics }) {
   const { t } = useTranslation();
   const { openHelp } = useHelp();
+  const [isExpanded, setIsExpanded] = useState(false);
 
   return (
     <>
@@ -56,8 +54,14 @@ function TopicGroupRows({ group, topics, isExpanded, onToggle }) {
         title={t(group.titleKey)}
         subtitle={t('help.topicCount', { count: topics.length })}
         leading={<IconCircle icon={group.icon} tint={group.tint} />}
-        trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="outline" />}
-        onPress={onToggle}
+        trailing={
+          <Icon
+            name={isExpanded ? 'chevron-up' : 'chevron-down'}
+            color="outline"
+            style={styles.groupChevron}
+          />
+        }
+        onPress={() => setIsExpanded(!isExpanded)}
       />
       {isExpanded &&
         topics.map((topic) => (

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../../components/AppText';
 import { CardList } from '../../../components/CardList';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { Tag } from '../../../components/Tag';
 import { useHelp } from '../../../hooks/useHelp';
 
 /**
@@ -38,20 +38,13 @@ export function TopicResults({ topics, query, onClearQuery }) {
       renderItem={({ item: topic }) => (
         <ListRow
           title={topic.title}
-          subtitle={
-            <AppText variant="caption" color="primary">
-              {topic.groupTitle}
-            </AppText>
-          }
+          tag={topic.groupTitle !== topic.title && <Tag label={topic.groupTitle} />}
+          subtitle={topic.description}
           leading={<IconCircle icon={topic.group.icon} tint={topic.group.tint} />}
           numberOfLines={2}
           chevron
           onPress={() => openHelp(topic.id)}
-        >
-          <AppText variant="bodySmall" color="textSecondary" numberOfLines={2}>
-            {topic.description}
-          </AppText>
-        </ListRow>
+        />
       )}
     />
   );

@@ -4,5 +4,6 @@ import { sizes, spacing } from '../../../styles/tokens';
 
 export const styles = StyleSheet.create({
   areas: { paddingTop: 0 },
+  groupChevron: { marginRight: -6 },
   topicRow: { paddingLeft: sizes.rowDividerInset - spacing.lg },
 });
