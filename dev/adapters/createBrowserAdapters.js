@@ -29,6 +29,7 @@ export function createBrowserAdapters() {
     links: createLinks(),
     haptics,
     screenReader,
+    shareText: (text) => navigator.clipboard.writeText(text),
     deviceName: 'Browser preview',
     defaultServerUrl: getPreviewSettings().serverUrl,
     DateTimePicker: BrowserDateTimePicker,

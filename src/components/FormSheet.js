@@ -10,13 +10,19 @@ import { ErrorNotice } from './ErrorNotice';
  * @param {object} props
  * @param {ReturnType<typeof import('../hooks/useRequestForm').useRequestForm>} props.form
  * @param {string} props.submitLabel
+ * @param {object} [props.secondaryAction] `Button` props.
  */
-export function FormSheet({ form, submitLabel, children, ...sheetProps }) {
+export function FormSheet({ form, submitLabel, secondaryAction, children, ...sheetProps }) {
   const styles = useStyles();
 
   return (
     <BottomSheet
-      footer={<Button label={submitLabel} loading={form.isSubmitting} onPress={form.submit} />}
+      footer={
+        <>
+          <Button label={submitLabel} loading={form.isSubmitting} onPress={form.submit} />
+          {secondaryAction && <Button {...secondaryAction} />}
+        </>
+      }
       {...sheetProps}
     >
       <View style={styles.fields}>

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -12,12 +12,18 @@ import { useAdapters } from './useAdapters';
  * @param {Record<string, unknown>} options.defaultValues
  * @param {(values: object) => Promise<unknown>} options.onSubmit
  * @param {Record<string, string>} [options.fieldsByErrorCode] for errors that name no field
+ * @param {unknown} [options.resetKey] A new value resets the form to the current `defaultValues`.
  */
-export function useRequestForm({ defaultValues, onSubmit, fieldsByErrorCode = {} }) {
+export function useRequestForm({ defaultValues, onSubmit, fieldsByErrorCode = {}, resetKey }) {
   const { t } = useTranslation();
   const { haptics } = useAdapters();
   const form = useForm({ defaultValues });
   const isSendingRef = useRef(false);
+
+  const resetForm = useEffectEvent(() => form.reset(defaultValues));
+  useEffect(() => {
+    if (resetKey !== undefined) resetForm();
+  }, [resetKey]);
 
   /** @param {import('../api/ApiError').ApiError} error */
   function showError(error) {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { modelName } from 'expo-device';
-import { Platform } from 'react-native';
+import { Platform, Share } from 'react-native';
 
 import { AndroidDateTimePicker } from './AndroidDateTimePicker';
 import { appState } from './appState';
@@ -60,6 +60,7 @@ import { createStorage } from './storage';
  * }} links
  * @property {{ notifySuccess: () => void, notifyError: () => void, notifySelection: () => void }} haptics
  * @property {{ focusView: (view: import('react-native').View) => void }} screenReader
+ * @property {(text: string) => Promise<unknown>} shareText opens the share sheet, and writes no file
  * @property {string | null} deviceName
  * @property {string} defaultServerUrl empty when the build names no server
  * @property {import('react').ComponentType<DateTimePickerProps>} DateTimePicker open while mounted
@@ -86,6 +87,7 @@ export function createPhoneAdapters() {
     links,
     haptics,
     screenReader,
+    shareText: (message) => Share.share({ message }),
     deviceName: modelName,
     defaultServerUrl: process.env.EXPO_PUBLIC_API_URL ?? '',
     DateTimePicker: Platform.select({ android: AndroidDateTimePicker, ios: IosDateTimePicker }),

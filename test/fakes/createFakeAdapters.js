@@ -148,6 +148,7 @@ export function createFakeAdapters(overrides = {}) {
     links: createFakeLinks(),
     haptics: createFakeHaptics(),
     screenReader: { focusedViews, focusView: (view) => void focusedViews.push(view) },
+    shareText: async () => {},
     deviceName: 'Test phone',
     defaultServerUrl: 'http://127.0.0.1:8080',
     DateTimePicker: FakeDateTimePicker,

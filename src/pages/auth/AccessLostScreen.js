@@ -16,6 +16,7 @@ import { useMembership, useSyncStatus } from '../../hooks/useSync';
 import { useToast } from '../../hooks/useToast';
 import { removeOpenWorkspace } from '../../services/session/switchWorkspace';
 import { OtherWorkspaces } from './components/OtherWorkspaces';
+import { UnsyncedItems } from './components/UnsyncedItems';
 import { useStepStyles } from './styles/StepStyles';
 
 /** Replaces the workspace once the server refuses the user as a member. */
@@ -56,6 +57,7 @@ export function AccessLostScreen() {
           title={t(`auth.accessLost.${reason}.title`)}
           message={t(`auth.accessLost.${reason}.message`, { name })}
         />
+        {unsyncedCount > 0 && <UnsyncedItems />}
         <InvitationList />
         <OtherWorkspaces />
         {unsyncedCount > 0 && <SignOutButton />}

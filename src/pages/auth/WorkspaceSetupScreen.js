@@ -2,17 +2,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import fieldLimits from '../../api/generated/fieldLimits.json';
 import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
+import { CompanyNameField } from '../../components/CompanyNameField';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { DisplayNameField } from '../../components/DisplayNameField';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { FormScrollView } from '../../components/FormScrollView';
-import { RequestField } from '../../components/RequestField';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SignOutDialog } from '../../components/SignOutDialog';
-import { DisplayNameField } from '../../components/DisplayNameField';
 import { useAccountRefresh } from '../../hooks/useAccountRefresh';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { ModeOptions } from './components/ModeOptions';
@@ -55,14 +54,8 @@ export function WorkspaceSetupScreen({ navigation }) {
     >
       <FormScrollView>
         <View style={styles.fields}>
-          <RequestField
+          <CompanyNameField
             control={form.control}
-            name="name"
-            label={t('auth.companyName')}
-            helpTopic="auth.companyName"
-            limits={fieldLimits.CreateWorkspaceRequest.name}
-            autoCapitalize="words"
-            autoComplete="organization"
             enterKeyHint="next"
             submitBehavior="submit"
             onSubmitEditing={() => form.setFocus('displayName')}

@@ -1,8 +1,6 @@
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '../../../components/Card';
-import { RADIO_DIVIDER_INSET, RadioRow } from '../../../components/RadioRow';
+import { RadioField } from '../../../components/RadioField';
 import { getFieldDefinition } from '../../../entities';
 import { getOptionLabel } from '../../../entities/labels';
 
@@ -12,19 +10,11 @@ import { getOptionLabel } from '../../../entities/labels';
  */
 export function ModeOptions({ control }) {
   const { t } = useTranslation();
-  const { value, onChange } = useController({ control, name: 'mode' }).field;
+  const options = getFieldDefinition('settings', 'mode').options.map((mode) => ({
+    value: mode,
+    label: getOptionLabel('settings', 'mode', mode, t),
+    description: t(`auth.setup.modes.${mode}`),
+  }));
 
-  return (
-    <Card role="radiogroup" dividerInset={RADIO_DIVIDER_INSET}>
-      {getFieldDefinition('settings', 'mode').options.map((mode) => (
-        <RadioRow
-          key={mode}
-          label={getOptionLabel('settings', 'mode', mode, t)}
-          description={t(`auth.setup.modes.${mode}`)}
-          selected={mode === value}
-          onPress={() => onChange(mode)}
-        />
-      ))}
-    </Card>
-  );
+  return <RadioField control={control} name="mode" options={options} />;
 }

@@ -1,0 +1,28 @@
+import { requestSync } from '../../sync/startSync';
+import { removeOpenWorkspace } from '../session/switchWorkspace';
+import { countUnsyncedItems } from '../workspaceClient';
+import { removeMember } from './members';
+
+/**
+ * Renames the workspace, then syncs, because a pull delivers its name.
+ * @param {import('../workspaceClient').WorkspaceClient} client
+ * @param {string} name
+ * @returns {Promise<void>}
+ */
+export async function renameWorkspace(client, name) {
+  await client.api.patch('/workspace', { name });
+  requestSync(client);
+}
+
+/**
+ * Ends the user's membership of the open workspace, and removes it from the device. With unsynced
+ * items it stays open instead, and the next sync reports `member_removed`.
+ * @param {import('../session/sessionClient').SessionClient} session
+ * @returns {Promise<void>}
+ */
+export async function leaveWorkspace(session) {
+  const { workspaceClient: client, user } = session.store.getState();
+  await removeMember(client, user.id);
+  if ((await countUnsyncedItems(client)) === 0) await removeOpenWorkspace(session);
+  else requestSync(client);
+}
