@@ -1,21 +1,33 @@
 import { createRetryItem, isFailed, removeItems, replaceItem } from '../sync/outbox';
 import { runTransaction } from '../sync/transaction';
+import { splitIntoBatches } from '../utils/batches';
+import { MAX_SAVE_BATCH_SIZE } from './saveRecord';
 
 /** @typedef {import('./workspaceClient').WorkspaceClient} WorkspaceClient */
 /** @typedef {import('../stores/recordRow').OutboxItem['change']} Change */
 
+function discardChange(transaction, change) {
+  removeItems(
+    transaction,
+    change,
+    (item) => isFailed(item) && (change.action === 'create' || item.change.id === change.id),
+  );
+}
+
 /**
- * Removes a failed change. Discarding a create also removes the record's other failed changes,
+ * Removes failed changes. Discarding a create also removes the record's other failed changes,
  * which have no record to apply to.
  *
  * @param {WorkspaceClient} client
- * @param {Change} change
+ * @param {Change[]} changes
  * @returns {Promise<void>}
  */
-export function discardChange(client, change) {
-  const isDiscarded = (item) =>
-    isFailed(item) && (change.action === 'create' || item.change.id === change.id);
-  return runTransaction(client, (transaction) => removeItems(transaction, change, isDiscarded));
+export async function discardChanges(client, changes) {
+  for (const batch of splitIntoBatches(changes, MAX_SAVE_BATCH_SIZE)) {
+    await runTransaction(client, (transaction) => {
+      for (const change of batch) discardChange(transaction, change);
+    });
+  }
 }
 
 /**

@@ -3,7 +3,7 @@ import { confirmOutbox, rejectLastChange } from '../../test/serverResponses';
 import { applyChangeResults } from '../sync/changeResults';
 import { listOutboxItems } from '../sync/outbox';
 import { deleteRecord } from './deleteRecord';
-import { discardChange, retryChange } from './failedChanges';
+import { discardChanges, retryChange } from './failedChanges';
 import { listRecords } from './queryRecords';
 
 let workspace;
@@ -100,7 +100,7 @@ test("an accepted change removes its fields from the record's earlier failed cha
 test('discarding a failed update shows the confirmed values', async () => {
   await updateRecord(workspace, await createConfirmedCustomer(), { code: 'C002' });
 
-  await discardChange(workspace, await rejectLastChange(workspace));
+  await discardChanges(workspace, [await rejectLastChange(workspace)]);
 
   expect(listRecords(workspace, 'customer')).toMatchObject([{ code: 'C001' }]);
 });
@@ -108,7 +108,7 @@ test('discarding a failed update shows the confirmed values', async () => {
 test('discarding a failed create removes the record', async () => {
   await createCustomer(workspace);
 
-  await discardChange(workspace, await rejectLastChange(workspace));
+  await discardChanges(workspace, [await rejectLastChange(workspace)]);
 
   expect(listRecords(workspace, 'customer')).toEqual([]);
 });
@@ -116,7 +116,7 @@ test('discarding a failed create removes the record', async () => {
 test('a pending change cannot be discarded, since the server may have accepted it', async () => {
   await createCustomer(workspace);
 
-  await discardChange(workspace, listOutboxItems(workspace)[0].change);
+  await discardChanges(workspace, [listOutboxItems(workspace)[0].change]);
 
   expect(listOutboxItems(workspace)).toHaveLength(1);
 });

@@ -67,7 +67,14 @@ function findFieldErrors(transaction, { base, target }) {
   };
 }
 
-function saveDraft(transaction, draft) {
+/**
+ * Saves within `transaction`, for a service that must read and write in one step.
+ *
+ * @param {Transaction} transaction
+ * @param {Draft} draft
+ * @returns {EntityRecord}
+ */
+export function saveDraft(transaction, draft) {
   const { entityType } = draft;
   const entityId = draft.id ?? transaction.client.adapters.createUuid();
   const { base, target } = resolveDraft(transaction, { ...draft, id: entityId });

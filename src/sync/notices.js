@@ -40,8 +40,9 @@ export async function addNotices(client, notices) {
  * @param {SyncNotice[]} notices
  * @returns {Promise<void>}
  */
-export function dismissNotices(client, notices) {
-  return runExclusively(client, async () => {
+export async function dismissNotices(client, notices) {
+  if (notices.length === 0) return;
+  await runExclusively(client, async () => {
     await removeNotices(client.storage, notices);
     client.syncStore.setState({ notices: listOtherNotices(client, notices) });
   });

@@ -2,7 +2,7 @@ import { fetchPage } from '../api/syncApi';
 import { getAuthorId } from '../storage/auditPages';
 import { applyChangeResults } from './changeResults';
 import { findLostEdits } from './lostEdits';
-import { addNotices } from './notices';
+import { addNotices, dismissNotices } from './notices';
 import { removeItems } from './outbox';
 import { runTransaction } from './transaction';
 
@@ -31,13 +31,20 @@ function createCheckpoint(previous, page) {
   };
 }
 
+function findRecoveredChanges(client, entries) {
+  const entryIds = new Set(entries.map((entry) => entry.id));
+  const { notices } = client.syncStore.getState();
+  return notices.filter((notice) => notice.type === 'missingChange' && entryIds.has(notice.id));
+}
+
 async function storePage(client, page) {
-  // An audit entry proves acceptance, also when the push response was lost. These two steps are
+  // An audit entry proves acceptance, also when the push response was lost. These steps are
   // idempotent and precede the cursor, so a crash cannot skip them.
   await applyChangeResults(
     client,
     page.auditEntries.map((entry) => ({ change: entry })),
   );
+  await dismissNotices(client, findRecoveredChanges(client, page.auditEntries));
   await addNotices(client, await findLostEdits(client, page.auditEntries));
 
   await runTransaction(client, (transaction) => {

@@ -12,7 +12,7 @@ import {
 } from '../../test/fileFixtures';
 import { confirmOutbox, rejectLastChange } from '../../test/serverResponses';
 import { deleteRecord, restoreRecord } from '../services/deleteRecord';
-import { discardChange } from '../services/failedChanges';
+import { discardChanges } from '../services/failedChanges';
 import { retryUpload } from '../services/files/failedUploads';
 import { getRecord } from '../services/queryRecords';
 import { clearWorkspace, countUnsyncedItems } from '../services/workspaceClient';
@@ -213,7 +213,7 @@ test('a picture that is replaced during its upload does not become the file', as
 
 test('the file of a discarded document is removed', async () => {
   await addDocument(client);
-  await discardChange(client, await rejectLastChange(client));
+  await discardChanges(client, [await rejectLastChange(client)]);
 
   await removeObsoleteUploads(client);
 

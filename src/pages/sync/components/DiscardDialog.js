@@ -5,7 +5,7 @@ import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { useToast } from '../../../hooks/useToast';
 import { useWorkspaceClient } from '../../../hooks/useWorkspaceClient';
 import { getEntryTitle } from '../../../services/audit/describeEntry';
-import { discardChange } from '../../../services/failedChanges';
+import { discardChanges } from '../../../services/failedChanges';
 
 function getConsequence(items, t) {
   if (items.length !== 1) return t('sync.discard.many', { count: items.length });
@@ -25,7 +25,7 @@ export function DiscardDialog({ items = [], onDismiss }) {
   const client = useWorkspaceClient();
   const showToast = useToast();
   const discard = useMutation({
-    mutationFn: (changes) => Promise.all(changes.map((change) => discardChange(client, change))),
+    mutationFn: (changes) => discardChanges(client, changes),
     onError: () => showToast({ message: t('errors.storage_failed') }),
     onSettled: () => onDismiss(),
   });
