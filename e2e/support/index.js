@@ -6,5 +6,7 @@ export { pullWorkspace, pushChanges } from '../../dev/backend/changes';
 export { getDemoId } from '../../dev/demo/events';
 export { capture } from './capture';
 export { test } from './fixtures';
+export { addCustomer, openFromSettings } from './homeSteps';
+export { getButton, getField } from './locators';
 export { signIn } from './signIn';
 export { swipe } from './swipe';
