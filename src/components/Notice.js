@@ -24,6 +24,7 @@ const TONE_ICONS = {
  * @param {string} [props.icon] Replaces the icon of `tone`.
  * @param {import('react').ReactNode} [props.leading] Replaces the icon altogether.
  * @param {{ label: string, onPress: () => void }} [props.action]
+ * @param {number} [props.numberOfLines] The line limit of the title and of the message.
  */
 export function Notice({
   tone = 'primary',
@@ -32,6 +33,7 @@ export function Notice({
   icon = TONE_ICONS[tone],
   leading,
   action,
+  numberOfLines,
   style,
 }) {
   const styles = useStyles();
@@ -47,11 +49,20 @@ export function Notice({
         style={styles.texts}
       >
         {Boolean(title) && (
-          <AppText variant="bodySmall" weight="semibold" color={accentColor}>
+          <AppText
+            variant="bodySmall"
+            weight="semibold"
+            color={accentColor}
+            numberOfLines={numberOfLines}
+          >
             {title}
           </AppText>
         )}
-        {Boolean(message) && <AppText variant="bodySmall">{message}</AppText>}
+        {Boolean(message) && (
+          <AppText variant="bodySmall" numberOfLines={numberOfLines}>
+            {message}
+          </AppText>
+        )}
       </View>
       {action && (
         <Touchable onPress={action.onPress} style={styles.action}>
