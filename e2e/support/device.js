@@ -32,7 +32,10 @@ export async function createDevice(
 
   if (safeAreaInsets) {
     const session = await context.newCDPSession(page);
-    await session.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
+    // Chromium drops the override at a reload.
+    page.on('framenavigated', () =>
+      session.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets }),
+    );
   }
 
   function dispatchWindowEvent(type, detail) {

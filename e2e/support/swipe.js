@@ -1,4 +1,6 @@
 const MOVE_COUNT = 12;
+// Lifting a moving finger starts a fling, and Chromium then uses the next tap to stop it.
+const HOLD_DURATION_MS = 150;
 
 /**
  * Drags one finger from the center of `locator`, with real touch events.
@@ -24,5 +26,6 @@ export async function swipe(locator, { x = 0, y = 0 }) {
   for (let moveIndex = 1; moveIndex <= MOVE_COUNT; moveIndex += 1) {
     await dispatchTouch('touchMove', moveIndex / MOVE_COUNT);
   }
+  await page.waitForTimeout(HOLD_DURATION_MS);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
