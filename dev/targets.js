@@ -55,7 +55,7 @@ function createPhoneTarget(bundlerPort) {
   const host = getLanAddress();
   return {
     host,
-    expoArguments: ['start', '--dev-client', '--lan'],
+    expoArguments: ['start', '--dev-client', '--scheme', 'registra', '--lan'],
     expoEnvironment: { REACT_NATIVE_PACKAGER_HOSTNAME: host },
     instructions: [
       ['Install', 'the development build, once, with `npm run android` or `npm run ios`'],
