@@ -16,7 +16,8 @@ pub async fn upsert_link(executor: impl PgExecutor<'_>, link: NewMagicLink<'_>) 
          values ($1, $2, $3, $4, now() + $5::interval)
          on conflict (email) do update
          set token_hash = excluded.token_hash, code_hash = excluded.code_hash,
-             code_attempt_count = 0, language = excluded.language, expires_at = excluded.expires_at",
+             code_attempt_count = 0, language = excluded.language,
+             expires_at = excluded.expires_at",
         link.email,
         link.token_hash,
         link.code_hash,

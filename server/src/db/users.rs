@@ -22,7 +22,8 @@ pub async fn find_or_insert(executor: impl PgExecutor<'_>, email: &str) -> Resul
 pub async fn get_by_id(executor: impl PgExecutor<'_>, id: Uuid) -> Result<User> {
     sqlx::query_as!(
         User,
-        r#"select id, email, password_hash is not null as "has_password!" from users where id = $1"#,
+        r#"select id, email, password_hash is not null as "has_password!"
+           from users where id = $1"#,
         id
     )
     .fetch_one(executor)

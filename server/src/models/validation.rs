@@ -6,7 +6,7 @@ use heck::ToLowerCamelCase;
 use serde::{Deserialize, Deserializer};
 use validator::{Validate, ValidationError};
 
-use super::error::ErrorDetail;
+use super::error::{ErrorCode, ErrorDetail};
 use super::limits::MAX_PERCENT_DECIMALS;
 
 pub fn deserialize_model<'de, T: Deserialize<'de>>(
@@ -20,8 +20,10 @@ pub fn deserialize_model<'de, T: Deserialize<'de>>(
         if let Some(field) = missing_field {
             return ErrorDetail::invalid_field(field, "is required");
         }
-        let field = error.path().iter().next_back().map(ToString::to_string).unwrap_or_default();
-        ErrorDetail::invalid_field(&field, "has the wrong type or an unsupported value")
+        let Some(field) = error.path().iter().next_back() else {
+            return ErrorDetail::new(ErrorCode::InvalidField, "expected a JSON object");
+        };
+        ErrorDetail::invalid_field(&field.to_string(), "has the wrong type or an unsupported value")
     })
 }
 

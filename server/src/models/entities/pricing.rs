@@ -78,7 +78,8 @@ pub struct Raise {
     pub name: String,
     pub r#type: RaiseType,
     /// A percentage up to 500, or an integer amount in minor units, depending on `type`.
-    #[validate(range(min = 0.0, max = MAX_RAISE_AMOUNT), custom(function = validate_percent_decimals))]
+    #[validate(range(min = 0.0, max = MAX_RAISE_AMOUNT))]
+    #[validate(custom(function = validate_percent_decimals))]
     #[schemars(extend("x-maxDecimals" = MAX_PERCENT_DECIMALS, "x-maxPercent" = MAX_RAISE_PERCENT))]
     pub value: f64,
     pub applies_to: RaiseCondition,
