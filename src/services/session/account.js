@@ -1,3 +1,4 @@
+import { requestSync } from '../../sync/startSync';
 import { createSessionApi, saveSession } from './sessionClient';
 import { switchWorkspace } from './switchWorkspace';
 
@@ -63,9 +64,17 @@ export async function acceptInvitation(session, invitationId, displayName) {
     `/invitations/${invitationId}/accept`,
     { displayName },
   );
-  const { workspaces, invitations } = session.store.getState();
-  await switchWorkspace(session, workspace, {
+  const { workspaces, invitations, workspaceClient } = session.store.getState();
+  const values = {
     workspaces: [...workspaces.filter(({ id }) => id !== workspace.id), workspace],
     invitations: invitations.filter(({ id }) => id !== invitationId),
-  });
+  };
+
+  // A removed member who is invited again may still have the workspace open.
+  if (workspaceClient?.session.workspace.id === workspace.id) {
+    requestSync(workspaceClient);
+    await saveSession(session, values);
+  } else {
+    await switchWorkspace(session, workspace, values);
+  }
 }

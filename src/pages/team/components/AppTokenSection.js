@@ -36,7 +36,7 @@ export function AppTokenSection({ appTokens }) {
   if (appTokens.length === 0) {
     return (
       <EmptyState
-        icon="puzzle-outline"
+        icon="connection"
         title={t('team.apps.emptyTitle')}
         message={t('team.apps.emptyMessage')}
         help={{ label: t('team.apps.howItWorks'), topic: 'team.connectedApps' }}
@@ -53,7 +53,7 @@ export function AppTokenSection({ appTokens }) {
         {appTokens.map((appToken) => (
           <ListRow
             key={appToken.id}
-            leading={<IconCircle icon="puzzle-outline" />}
+            leading={<IconCircle icon="connection" />}
             title={appToken.name}
             subtitle={describeLastUse(appToken)}
             chevron

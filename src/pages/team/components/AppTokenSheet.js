@@ -20,7 +20,7 @@ export function AppTokenSheet({ appToken, onRevoke, ...sheetProps }) {
 
   return (
     <BottomSheet
-      leading={<IconCircle icon="puzzle-outline" size={48} />}
+      leading={<IconCircle icon="connection" size={48} />}
       title={appToken.name}
       footer={
         <Button
