@@ -1,6 +1,4 @@
-import { addMember, capture, expect, pushChanges, swipe, test } from '../support';
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
+import { addMember, capture, expect, getButton, pushChanges, swipe, test } from '../support';
 
 async function openColors(openDevice, account) {
   const { page } = await openDevice({ account });
@@ -21,6 +19,8 @@ test('color list', async ({ openDevice, demoAccount }) => {
 
   await getButton(page, 'Show all records').tap();
   await swipe(getButton(page, /^Azure/), { x: -160 });
+  await capture(page, 'colors-list-swipe');
+
   await getButton(page, 'Delete').tap();
   await capture(page, 'colors-in-use');
 
@@ -87,7 +87,11 @@ test('empty color list', async ({ openDevice, account }) => {
   await capture(page, 'colors-starter-palette');
 });
 
-test('a default color with a long name, for an office user', async ({ openDevice, backend, account }) => {
+test('a default color with a long name, for an office user', async ({
+  openDevice,
+  backend,
+  account,
+}) => {
   const name = 'Key accounts that are invoiced quarterly through the head office';
   const [{ entityId }] = await pushChanges(account, [
     { entityType: 'color', newValues: { name, hex: '#FFEB3B' } },
@@ -109,4 +113,28 @@ test('a default color with a long name, for an office user', async ({ openDevice
 
   await getButton(page, 'Replace with…').tap();
   await capture(page, 'colors-replace-office-user');
+});
+
+test('replacing the color of 10,000 customers', async ({ openDevice, account }) => {
+  test.slow();
+  const [{ entityId: colorId }] = await pushChanges(account, [
+    { entityType: 'color', newValues: { name: 'Lagoon', hex: '#17B4D3' } },
+    { entityType: 'color', newValues: { name: 'Teal', hex: '#0F9B8E' } },
+  ]);
+  for (let offset = 0; offset < 10_000; offset += 1000) {
+    const changes = Array.from({ length: 1000 }, (_, index) => ({
+      entityType: 'customer',
+      newValues: { code: `C${offset + index}`, name: `Customer ${offset + index}`, colorId },
+    }));
+    await pushChanges(account, changes);
+  }
+  const page = await openColors(openDevice, account);
+  await page.getByText('Lagoon', { exact: true }).tap();
+  await getButton(page, 'Replace with…').tap();
+  await page.getByRole('dialog').getByRole('radio', { name: 'Teal' }).tap();
+
+  await getButton(page, 'Move 10,000 records').tap();
+  await capture(page, 'colors-replace-progress');
+
+  await expect(page.getByText('10,000 records moved to Teal')).toBeVisible({ timeout: 60_000 });
 });

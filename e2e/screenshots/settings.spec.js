@@ -1,6 +1,4 @@
-import { addMember, capture, test } from '../support';
-
-const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
+import { addMember, capture, getButton, test } from '../support';
 
 const SHEETS = {
   'settings-mode': /^Management mode/,
@@ -35,7 +33,10 @@ test('settings of an office user', async ({ openDevice, backend, demoAccount }) 
   await capture(page, 'settings-office-user');
 });
 
-test('settings of a new workspace on a device with another currency', async ({ openDevice, account }) => {
+test('settings of a new workspace on a device with another currency', async ({
+  openDevice,
+  account,
+}) => {
   const { page } = await openDevice({ account, locale: 'en-GB' });
   await getButton(page, 'Settings').tap();
   await getButton(page, /^Customer color/).tap();

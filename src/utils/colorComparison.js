@@ -9,6 +9,8 @@ const MAX_SIMILAR_DELTA = 0.03;
 /** Below this HSL saturation a color reads as gray, whatever its hue. */
 const MIN_CHROMATIC_SATURATION = 20;
 const MAX_HUE = 360;
+/** Reds lie on both sides of 0°. This rotation keeps them together. */
+const HUE_OFFSET = 20;
 
 /**
  * @template {{ hex: string }} Color
@@ -33,6 +35,6 @@ export function findSimilarColor(hex, colors) {
  */
 export function getHueSortKey(hex) {
   const { h, s, l } = colord(hex).toHsl();
-  const hueRank = s < MIN_CHROMATIC_SATURATION ? MAX_HUE + 1 : h;
+  const hueRank = s < MIN_CHROMATIC_SATURATION ? MAX_HUE : (h + HUE_OFFSET) % MAX_HUE;
   return hueRank * 1000 - l;
 }

@@ -28,6 +28,10 @@ test('hue order follows the color wheel', () => {
   expect(sortByHue(['#0000FF', '#FF0000', '#00FF00'])).toEqual(['#FF0000', '#00FF00', '#0000FF']);
 });
 
+test('a red just below 360° sorts with the other reds', () => {
+  expect(sortByHue(['#F47C20', '#FF0000', '#E5484D'])).toEqual(['#E5484D', '#FF0000', '#F47C20']);
+});
+
 test('grays follow all hues, from light to dark', () => {
   expect(sortByHue(['#000000', '#64748B', '#FFFFFF', '#EC6A9F'])).toEqual([
     '#EC6A9F',

@@ -1,4 +1,4 @@
-import { FlatList, View } from 'react-native';
+import { FlatList, Keyboard, View } from 'react-native';
 
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -62,6 +62,7 @@ function ColorTile({
   const isHighlighted = isChecked || role === 'button';
 
   const pressTile = () => {
+    Keyboard.dismiss();
     haptics.notifySelection();
     onPress();
   };

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AppText } from '../AppText';
 import { BottomSheet } from '../BottomSheet';
@@ -62,6 +63,8 @@ function PickerContent({ value, defaultId, draftRecord, onSelect, onCreate, onDi
   const styles = useStyles();
   const [selectedId, setSelectedId] = useState(value);
   const selectedColor = useRecord('color', selectedId);
+  // Above the keyboard there is room for the search results or the preview, but not for both.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
   const confirmSelection = () => {
     onDismiss();
@@ -70,7 +73,9 @@ function PickerContent({ value, defaultId, draftRecord, onSelect, onCreate, onDi
 
   return (
     <>
-      {draftRecord && <RowPreview record={{ ...draftRecord, colorId: selectedId }} />}
+      {draftRecord && !isKeyboardVisible && (
+        <RowPreview record={{ ...draftRecord, colorId: selectedId }} />
+      )}
       <ColorChooser
         isOffered={(color) => color.active || color.id === value}
         selectedId={selectedId}

@@ -1,5 +1,3 @@
-import { findSimilarColor } from '../../utils/colorComparison';
-
 /** @typedef {{ id: string, hex: string, isStarter?: boolean }} Preset Named by `colors.presets.<id>`. */
 
 /** @type {Preset[]} The starter palette is the subset marked `isStarter`. */
@@ -26,18 +24,3 @@ export const PRESETS = [
   { id: 'slate', hex: '#64748B' },
   { id: 'graphite', hex: '#2B313B' },
 ];
-
-/** Suggestions start here rather than at the reds, which would make a new form look invalid. */
-const FIRST_SUGGESTION_INDEX = PRESETS.findIndex(({ id }) => id === 'teal');
-
-/**
- * @param {{ hex: string }[]} colors The workspace's colors.
- * @returns {string} The initial hex of a new color: a preset unlike all `colors`, if there is one.
- */
-export function suggestHex(colors) {
-  const candidates = [
-    ...PRESETS.slice(FIRST_SUGGESTION_INDEX),
-    ...PRESETS.slice(0, FIRST_SUGGESTION_INDEX),
-  ];
-  return (candidates.find(({ hex }) => !findSimilarColor(hex, colors)) ?? candidates[0]).hex;
-}

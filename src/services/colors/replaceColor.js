@@ -1,8 +1,7 @@
-import { loadRecords } from '../../sync/loadRecords';
+import { runTransaction } from '../../sync/transaction';
 import { splitIntoBatches } from '../../utils/batches';
-import { getRecord } from '../queryRecords';
 import { findReferences } from '../references';
-import { MAX_SAVE_BATCH_SIZE, saveRecords, validateRecord } from '../saveRecord';
+import { MAX_SAVE_BATCH_SIZE, saveDraft, ValidationError } from '../saveRecord';
 import { assertAdmin } from '../settings';
 
 /** @typedef {import('../workspaceClient').WorkspaceClient} WorkspaceClient */
@@ -25,13 +24,23 @@ export function listColorReferrers(client, colorId) {
 }
 
 /** Reads each record again, because a pull between two batches may have changed or deleted it. */
-function createDrafts(client, referrers, { sourceId, targetId }) {
-  return referrers.flatMap(({ entityType, id, fieldNames }) => {
-    const record = getRecord(client, entityType, id);
+function moveReferrers(transaction, referrers, { sourceId, targetId }) {
+  const counts = { movedCount: 0, skippedCount: 0 };
+  for (const { entityType, id, fieldNames } of referrers) {
+    const { record } = transaction.getRow(entityType, id);
     const names = fieldNames.filter((name) => record?.[name] === sourceId);
-    if (names.length === 0 || record.deleted) return [];
-    return { entityType, id, values: Object.fromEntries(names.map((name) => [name, targetId])) };
-  });
+    if (names.length === 0 || record.deleted) continue;
+
+    const values = Object.fromEntries(names.map((name) => [name, targetId]));
+    try {
+      saveDraft(transaction, { entityType, id, values });
+      counts.movedCount += 1;
+    } catch (error) {
+      if (!(error instanceof ValidationError)) throw error;
+      counts.skippedCount += 1;
+    }
+  }
+  return counts;
 }
 
 /**
@@ -51,17 +60,15 @@ export async function replaceColor(client, { sourceId, targetId, onProgress }) {
   const referrers = listColorReferrers(client, sourceId);
   if (referrers.some(({ entityType }) => entityType === 'settings')) assertAdmin(client);
 
-  const isValid = (draft) => Object.keys(validateRecord(client, draft)).length === 0;
   const result = { movedCount: 0, skippedCount: 0 };
   let processedCount = 0;
   for (const batch of splitIntoBatches(referrers, MAX_SAVE_BATCH_SIZE)) {
     onProgress?.({ processedCount, totalCount: referrers.length });
-    // Waits for queued writes, so that `createDrafts` sees them.
-    await loadRecords(client);
-    const drafts = createDrafts(client, batch, { sourceId, targetId });
-    const movedRecords = await saveRecords(client, drafts.filter(isValid));
-    result.movedCount += movedRecords.length;
-    result.skippedCount += drafts.length - movedRecords.length;
+    const { movedCount, skippedCount } = await runTransaction(client, (transaction) =>
+      moveReferrers(transaction, batch, { sourceId, targetId }),
+    );
+    result.movedCount += movedCount;
+    result.skippedCount += skippedCount;
     processedCount += batch.length;
   }
   return result;

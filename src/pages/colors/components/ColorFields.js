@@ -36,7 +36,6 @@ export function ColorFields({ form, input }) {
         error={undefined}
         invalid={input.isErrorShown}
         leading={!input.isErrorShown && <ColorDot hex={input.hex} />}
-        selectTextOnFocus
         onChange={input.changeText}
         onBlur={input.finishTyping}
         style={fieldStyle}

@@ -20,6 +20,7 @@ export function ColorMixer({ input }) {
   const styles = useStyles();
   const { haptics } = useAdapters();
   const presets = usePresets();
+  const selectedHex = input.isEmpty ? null : input.hex;
 
   const selectPreset = (preset) => {
     haptics.notifySelection();
@@ -36,11 +37,11 @@ export function ColorMixer({ input }) {
               key={preset.id}
               role="radio"
               aria-label={preset.name}
-              aria-checked={preset.hex === input.hex}
+              aria-checked={preset.hex === selectedHex}
               onPress={() => selectPreset(preset)}
               style={styles.preset}
             >
-              <Swatch hex={preset.hex} size={36} selected={preset.hex === input.hex} />
+              <Swatch hex={preset.hex} size={36} selected={preset.hex === selectedHex} />
             </Touchable>
           ))}
         </View>

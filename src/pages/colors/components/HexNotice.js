@@ -6,6 +6,9 @@ import { useRecords } from '../../../hooks/useRecords';
 import { findSimilarColor } from '../../../utils/colorComparison';
 import { SwatchPair } from './SwatchPair';
 
+/** A longer name in the action's label would leave no room for it in the title. */
+const MAX_ACTION_NAME_LENGTH = 7;
+
 /**
  * Reports on the hex field: its error, a similar color, or neither. There is always a notice, so
  * that the sliders below it do not shift during a drag.
@@ -14,17 +17,18 @@ import { SwatchPair } from './SwatchPair';
  * @param {import('../hooks/useColorInput').ColorInput} props.input
  * @param {Map<string, number>} props.usageCounts
  */
-export function HexNotice({ colorId, input: { text, hex, error, isErrorShown }, usageCounts }) {
+export function HexNotice({ colorId, input, usageCounts }) {
+  const { text, hex, error, isEmpty, isErrorShown } = input;
   const { t } = useTranslation();
   const otherColors = useRecords('color').filter(({ id }) => id !== colorId);
 
   if (error) {
     const message = t(`colors.hexErrors.${error.code}`, error);
-    return isErrorShown ? (
-      <Notice tone="error" title={t('errors.invalid_hex')} message={message} />
-    ) : (
-      <Notice tone="neutral" icon="pound" title={t('colors.editor.incomplete')} message={message} />
-    );
+    if (isErrorShown) {
+      return <Notice tone="error" title={t('errors.invalid_hex')} message={message} />;
+    }
+    const title = t(isEmpty ? 'entities.color.choose' : 'colors.editor.incomplete');
+    return <Notice icon="palette-outline" title={title} message={message} />;
   }
 
   const similarColor = findSimilarColor(hex, otherColors);
@@ -54,10 +58,17 @@ function SimilarColorNotice({ hex, color, usageCount }) {
   return (
     <Notice
       tone="warning"
+      numberOfLines={1}
       leading={<SwatchPair leftHex={hex} rightHex={color.hex} />}
       title={t(hex === color.hex ? 'colors.editor.sameAs' : 'colors.editor.closeTo', { name })}
       message={details.filter(Boolean).join(' · ')}
-      action={{ label: t('colors.editor.open', { name }), onPress: () => openEditor(color) }}
+      action={{
+        label: t(
+          name.length > MAX_ACTION_NAME_LENGTH ? 'colors.editor.open' : 'colors.editor.openNamed',
+          { name },
+        ),
+        onPress: () => openEditor(color),
+      }}
     />
   );
 }

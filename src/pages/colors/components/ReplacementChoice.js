@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
@@ -25,6 +26,7 @@ export function ReplacementChoice({ replacement: { state, selectTarget, moveRefe
   const styles = useStyles();
   const { isAdmin } = useMembership();
   const { openNewRecord } = useRecordNavigation();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const isDefault = findDefaultSettings(useSettings(), source.id).length > 0;
   const isOffered = (color) => color.active && color.id !== source.id;
   const hasTargets = useRecords('color').some(isOffered);
@@ -56,7 +58,7 @@ export function ReplacementChoice({ replacement: { state, selectTarget, moveRefe
   return (
     <>
       <ColorChooser isOffered={isOffered} selectedId={target?.id} onSelect={selectTarget} />
-      <View style={styles.footer}>
+      <View style={isKeyboardVisible ? styles.hidden : styles.footer}>
         {error && (
           <Notice
             tone="error"
@@ -78,5 +80,6 @@ export function ReplacementChoice({ replacement: { state, selectTarget, moveRefe
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
+  hidden: { display: 'none' },
   footer: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
 }));

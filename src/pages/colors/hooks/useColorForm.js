@@ -2,10 +2,7 @@ import { useState } from 'react';
 
 import { useRecordForm } from '../../../hooks/useRecordForm';
 import { useSettings } from '../../../hooks/useRecords';
-import { useWorkspaceClient } from '../../../hooks/useWorkspaceClient';
-import { suggestHex } from '../../../services/colors/presets';
 import { saveColor } from '../../../services/colors/saveColor';
-import { listRecords } from '../../../services/queryRecords';
 
 /** @typedef {ReturnType<typeof useColorForm>} ColorForm */
 
@@ -14,16 +11,13 @@ import { listRecords } from '../../../services/queryRecords';
  * @param {{ id?: string, newId?: string, initialValues?: object }} params The route's params.
  */
 export function useColorForm(params) {
-  const client = useWorkspaceClient();
   const settings = useSettings();
-  const [suggestedHex] = useState(() => suggestHex(listRecords(client, 'color')));
   const [defaultChanges, setDefaultChanges] = useState({});
   const form = useRecordForm({
     ...params,
     entityType: 'color',
-    initialValues: { hex: suggestedHex, ...params.initialValues },
     hasOtherChanges: Object.keys(defaultChanges).length > 0,
-    saveDraft: (_client, draft) => saveColor(client, { ...draft, defaultChanges }),
+    saveDraft: (client, draft) => saveColor(client, { ...draft, defaultChanges }),
   });
   const isStoredDefault = (settingName) => settings[settingName] === form.recordId;
 

@@ -7,6 +7,9 @@ import { parseHexInput } from '../../../utils/hexInput';
 /** Errors that further typing can resolve. They show once the field is left or the form is saved. */
 const INCOMPLETE_ERROR_CODES = ['empty', 'tooFewDigits'];
 
+/** What the preview and the sliders show until the form has a color. */
+const INITIAL_HEX = '#1792FE';
+
 /** @typedef {ReturnType<typeof useColorInput>} ColorInput */
 
 /**
@@ -18,12 +21,12 @@ export function useColorInput({ control, setFieldValue }) {
   const name = useWatch({ control, name: 'name' });
   const { field, fieldState } = useController({ control, name: 'hex' });
   const { value: text } = field;
-  const [selection, setSelection] = useState(() => createSelection(text));
-  const [isTyping, setIsTyping] = useState(false);
+  const [selection, setSelection] = useState(() => createSelection(text || INITIAL_HEX));
+  const [hasLeftField, setHasLeftField] = useState(false);
   const [presetName, setPresetName] = useState(null);
   const { error } = parseHexInput(text);
   const isIncomplete =
-    isTyping && !fieldState.invalid && INCOMPLETE_ERROR_CODES.includes(error?.code);
+    !hasLeftField && !fieldState.invalid && INCOMPLETE_ERROR_CODES.includes(error?.code);
 
   const applySelection = (newSelection) => {
     setSelection(newSelection);
@@ -34,16 +37,17 @@ export function useColorInput({ control, setFieldValue }) {
     text,
     hex: selection.hex,
     hsl: selection.hsl,
+    isEmpty: error?.code === 'empty',
     /** Why `text` is not a color. */
     error,
     isErrorShown: Boolean(error) && !isIncomplete,
     changeText(newText) {
       const { hex } = parseHexInput(newText);
       if (hex) setSelection(createSelection(hex, selection.hsl));
-      setIsTyping(true);
+      setHasLeftField(false);
       setFieldValue('hex', newText);
     },
-    finishTyping: () => setIsTyping(false),
+    finishTyping: () => setHasLeftField(true),
     changeChannel: (channel, value) => applySelection(setChannel(selection, channel, value)),
     /** Also fills a name that is empty, or that the previous preset filled. */
     selectPreset(preset) {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { HelpButton } from '../../../components/HelpButton';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
 import { useMembership } from '../../../hooks/useSync';
@@ -27,6 +28,7 @@ export function PeopleSection() {
           subtitle={t(`settings.links.${id}.subtitle`)}
           numberOfLines={2}
           leading={<IconCircle icon={icon} />}
+          control={<HelpButton topic={`team.${id}`} />}
           onPress={() => navigation.navigate(routeName)}
         />
       ))}
