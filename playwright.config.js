@@ -10,6 +10,7 @@ module.exports = defineConfig({
   outputDir: 'build/test-results',
   forbidOnly: true,
   retries: 0,
+  workers: 2,
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 15_000 },
