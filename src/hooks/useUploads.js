@@ -1,7 +1,10 @@
+import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
+import { retryUpload } from '../services/files/failedUploads';
 import { findRecordUpload, listUnfinishedUploads } from '../sync/uploads';
+import { useToast } from './useToast';
 import { useWorkspaceClient } from './useWorkspaceClient';
 
 /** @typedef {import('../stores/filesStore').Upload} Upload */
@@ -35,4 +38,13 @@ export function useUploadState(record) {
  */
 export function useTransferredBytes(fileId) {
   return useStore(useWorkspaceClient().filesStore, (state) => state.transferredBytes[fileId]);
+}
+
+/** @returns {(upload: Upload) => void} "Try again" for a failed upload. */
+export function useRetryUpload() {
+  const { t } = useTranslation();
+  const client = useWorkspaceClient();
+  const showToast = useToast();
+  return (upload) =>
+    retryUpload(client, upload).catch(() => showToast({ message: t('errors.storage_failed') }));
 }

@@ -7,6 +7,9 @@
  */
 const ROUTE_NAMES_BY_ENTITY_TYPE = {
   color: { list: 'Colors', editor: 'ColorEditor' },
+  customer: { detail: 'CustomerDetail' },
+  document: { list: 'Documents', editor: 'DocumentViewer' },
+  image: { list: 'Images', editor: 'ImageEditor' },
   settings: { editor: 'Settings' },
 };
 

@@ -3,6 +3,7 @@ import { IosDateTimePicker } from './IosDateTimePicker';
 
 jest.mock('@react-native-async-storage/async-storage', () => ({}));
 jest.mock('expo-crypto', () => ({ randomUUID: () => '6f1c1d0e-8a52-4c0b-9d57-3b1f0e2a7c44' }));
+jest.mock('react-native-pdf', () => () => null);
 jest.mock('expo-device', () => ({ modelName: 'iPhone 17' }));
 
 afterEach(() => jest.restoreAllMocks());

@@ -79,6 +79,13 @@ export const brandColors = {
   white: '#FFFFFF',
 };
 
+/** Colors of file thumbnails, identical in both themes. A transparent logo is shown on `paper`. */
+export const thumbnailColors = {
+  paper: '#FFFFFF',
+  pdfMark: '#E5484D',
+  chartBars: ['#1792FE', '#F47C20', '#0F9B8E', '#7C4DDB'],
+};
+
 /** Each Inter weight is its own font family, so styles set `fontFamily` and never `fontWeight`. */
 export const fonts = {
   regular: 'Inter_400Regular',

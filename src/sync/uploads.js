@@ -41,7 +41,8 @@ export function listUnfinishedUploads(client) {
   return client.filesStore.getState().uploads.filter((upload) => {
     if (upload.status === 'uploaded') return false;
     const { record } = getUploadRow(client, upload);
-    return upload.isRequeued || (record?.fileKey === null && !record.deleted);
+    if (!record) return false;
+    return upload.isRequeued || (record.fileKey === null && !record.deleted);
   });
 }
 

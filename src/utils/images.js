@@ -16,6 +16,14 @@ const WEBP_ALPHA_FLAG = 0x10;
 /** @typedef {{ width: number, height: number }} Dimensions */
 
 /**
+ * @param {string} [imageQuality] The setting. A value from a newer server reads as `medium`.
+ * @returns {{ maxSide: number, quality: number }}
+ */
+export function getImageQualityLevel(imageQuality) {
+  return IMAGE_QUALITY_LEVELS[imageQuality] ?? IMAGE_QUALITY_LEVELS.medium;
+}
+
+/**
  * Scales `dimensions` down, never up, until the longest side is at most `maxSide`.
  *
  * @param {Dimensions} dimensions

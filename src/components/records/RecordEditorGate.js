@@ -13,9 +13,9 @@ import { Screen } from '../Screen';
 /**
  * Renders an editor once the records have loaded and the record `id` exists, and remounts it when
  * the route's params name another record.
- * @param {{ entityType: string, id?: string, children: import('react').ReactNode }} props
+ * @param {{ entityType: string, id?: string, helpTopic?: string, children: import('react').ReactNode }} props
  */
-export function RecordEditorGate({ entityType, id, children }) {
+export function RecordEditorGate({ entityType, id, helpTopic, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isLoaded = useAreRecordsLoaded();
@@ -28,7 +28,7 @@ export function RecordEditorGate({ entityType, id, children }) {
         <AppHeader
           navigationIcon="close"
           title={getEntityName(entityType, t)}
-          helpTopic={`${entityType}.editor`}
+          helpTopic={helpTopic ?? `${entityType}.editor`}
         />
       }
     >

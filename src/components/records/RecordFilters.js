@@ -36,7 +36,7 @@ export function RecordFilters({ list }) {
 }
 
 /** Shows `valueLabel` instead of `label` while the filter is on. */
-function DropdownChip({ label, valueLabel, ...chipProps }) {
+export function DropdownChip({ label, valueLabel, ...chipProps }) {
   const { t } = useTranslation();
   return (
     <FilterChip

@@ -36,6 +36,7 @@ function useHasAnyRecord({ entityType, totalCount }) {
  * @param {object} props
  * @param {import('../../hooks/useRecordList').RecordList} props.list
  * @param {import('react').ComponentType} [props.Row] Replaces `RecordRow`, and takes its props.
+ * @param {number} [props.dividerInset] For a `Row` whose leading element is not 40 dp wide.
  * @param {import('react').ReactNode} [props.filters] Replaces `RecordFilters`.
  * @param {string} [props.filterHelpTopic] For `filters` that open no sheet with help of its own.
  * @param {() => void} [props.onAdd] Replaces opening an empty editor.
@@ -46,6 +47,7 @@ function useHasAnyRecord({ entityType, totalCount }) {
 export function RecordListScaffold({
   list,
   Row,
+  dividerInset,
   filters,
   filterHelpTopic,
   onAdd,
@@ -87,6 +89,7 @@ export function RecordListScaffold({
       )}
       <CardList
         {...listProps}
+        dividerInset={dividerInset}
         initialNumToRender={12}
         windowSize={7}
         renderItem={({ item }) => (

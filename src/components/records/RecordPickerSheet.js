@@ -11,6 +11,7 @@ import { AppText } from '../AppText';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
 import { ColorChip } from '../ColorChip';
+import { FileThumbnail } from '../files/FileThumbnail';
 import { RadioRow } from '../RadioRow';
 import { SearchField } from '../SearchField';
 import { Swatch } from '../Swatch';
@@ -135,7 +136,13 @@ function RecordOption({ record, isDefault, ...radioProps }) {
     <RadioRow
       label={getRecordLabel(record)}
       description={descriptionParts.filter(Boolean).join(' · ')}
-      leading={record.hex && <Swatch hex={record.hex} size={32} />}
+      leading={
+        record.hex ? (
+          <Swatch hex={record.hex} size={32} />
+        ) : (
+          'fileKey' in record && <FileThumbnail record={record} />
+        )
+      }
       trailing={color && <ColorChip name={color.name} hex={color.hex} />}
       {...radioProps}
     />

@@ -1,1 +1,5 @@
-export const routes = [];
+import { CustomerDetailScreen } from './CustomerDetailScreen';
+
+export const routes = [
+  { name: 'CustomerDetail', component: CustomerDetailScreen, helpTopic: 'customers.detail' },
+];

@@ -6,6 +6,7 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { SyncBadge } from '../../components/SyncBadge';
+import { usePendingPhotoRecovery } from '../../hooks/useDocumentUpload';
 import { useMembership } from '../../hooks/useSync';
 import { HomeTiles } from './components/HomeTiles';
 import { SearchResults } from './components/SearchResults';
@@ -13,6 +14,7 @@ import { SearchResults } from './components/SearchResults';
 export function HomeScreen() {
   const { t } = useTranslation();
   const { name } = useMembership();
+  usePendingPhotoRecovery();
   const [searchText, setSearchText] = useState('');
   const query = useDeferredValue(searchText.trim());
 

@@ -1,4 +1,4 @@
-import { hasTransparency, IMAGE_QUALITY_LEVELS, limitDimensions } from '../../utils/images';
+import { getImageQualityLevel, hasTransparency, limitDimensions } from '../../utils/images';
 import { getSettings } from '../queryRecords';
 import { runFileOperation } from './FileError';
 import { checkFileSize } from './fileSize';
@@ -23,8 +23,7 @@ export const PHOTO_MIME_TYPES = [
  */
 export function compressImage(client, sourceUri) {
   const { files, imageManipulator } = client.adapters;
-  const { maxSide, quality } =
-    IMAGE_QUALITY_LEVELS[getSettings(client)?.imageQuality] ?? IMAGE_QUALITY_LEVELS.medium;
+  const { maxSide, quality } = getImageQualityLevel(getSettings(client)?.imageQuality);
 
   return runFileOperation('image_unreadable', async () => {
     await checkFileSize(client.adapters, sourceUri);

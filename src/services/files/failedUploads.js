@@ -1,14 +1,11 @@
 import { updateUpload } from '../../sync/uploadCycle';
-import { removeUpload } from '../../sync/uploads';
-import { deleteRecord } from '../deleteRecord';
 
-/** @typedef {import('../workspaceClient').WorkspaceClient} WorkspaceClient */
 /** @typedef {import('../../stores/filesStore').Upload} Upload */
 
 /**
  * Makes a failed upload pending again, with all of its attempts.
  *
- * @param {WorkspaceClient} client
+ * @param {import('../workspaceClient').WorkspaceClient} client
  * @param {Upload} upload
  * @returns {Promise<void>}
  */
@@ -17,14 +14,12 @@ export function retryUpload(client, upload) {
 }
 
 /**
- * Gives up an upload by deleting its record; restoring the record brings the upload back. A
- * requeued upload is only dropped, because its record may have a newer file.
- *
- * @param {WorkspaceClient} client
- * @param {Upload} upload
- * @returns {Promise<void>} Rejects like `deleteRecord`.
+ * @param {Upload} upload A failed one.
+ * @param {import('i18next').TFunction} t
+ * @returns {string}
  */
-export function discardUpload(client, upload) {
-  if (upload.isRequeued) return removeUpload(client, upload);
-  return deleteRecord(client, { entityType: upload.entityType, id: upload.entityId });
+export function describeUploadFailure({ errorCode, refusalCount }, t) {
+  if (errorCode === 'file_missing') return t('errors.file_missing');
+  if (errorCode === 'payload_too_large') return t('documents.upload.tooLarge');
+  return t('documents.upload.refused', { count: refusalCount });
 }

@@ -50,6 +50,17 @@ export function getFileId(uploads, record) {
 }
 
 /**
+ * @param {WorkspaceClient} client
+ * @param {FileRecord} record
+ * @returns {Promise<string | null>} The URI of the file as it was added here, or else as downloaded.
+ */
+export async function findLocalFile({ fileStorage, filesStore }, record) {
+  const upload = findRecordUpload(filesStore.getState().uploads, record);
+  const uploadUri = upload && (await fileStorage.getUri(upload.id));
+  return uploadUri ?? (record.fileKey && fileStorage.getUri(record.fileKey));
+}
+
+/**
  * Returns the local copy of a record's file, and downloads it first if there is none. Concurrent
  * calls share one download.
  *
@@ -58,15 +69,15 @@ export function getFileId(uploads, record) {
  * @returns {Promise<string>} Its URI. Rejects with a `FileError`.
  */
 export async function loadRecordFile(client, record) {
-  const { activeDownloads, fileStorage, filesStore } = client;
+  const { activeDownloads, filesStore } = client;
   const { fileKey } = record;
-  const fileId = getFileId(filesStore.getState().uploads, record);
-  if (!fileId) throw new FileError('file_not_uploaded', `Record ${record.id} has no fileKey`);
-
-  const uri =
-    (await fileStorage.getUri(fileId)) ?? (fileKey && (await fileStorage.getUri(fileKey)));
+  const uri = await findLocalFile(client, record);
   if (uri) return uri;
-  if (!fileKey) throw new FileError('file_missing', `Upload ${fileId} has no local file`);
+  if (!fileKey) {
+    const isOwnFile = findRecordUpload(filesStore.getState().uploads, record) !== undefined;
+    const code = isOwnFile ? 'file_missing' : 'file_not_uploaded';
+    throw new FileError(code, `Record ${record.id} has no fileKey and no local file`);
+  }
 
   if (!activeDownloads.has(fileKey)) {
     const download = downloadFile(client, fileKey).finally(() => activeDownloads.delete(fileKey));

@@ -2,13 +2,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useOutbox, useSyncState } from '../../../hooks/useSync';
+import { useUnfinishedUploads } from '../../../hooks/useUploads';
 import { isFailed, isPending } from '../../../sync/outbox';
 import { sortByValue } from '../../../utils/sorting';
 import { FailedChangeRow } from '../components/FailedChangeRow';
+import { FailedUploadRow } from '../components/FailedUploadRow';
 import { HistoryChangedRow } from '../components/HistoryChangedRow';
 import { LostEditRow } from '../components/LostEditRow';
 import { MissingChangeRow } from '../components/MissingChangeRow';
 import { PendingChangeRow } from '../components/PendingChangeRow';
+import { PendingUploadRow } from '../components/PendingUploadRow';
 
 const PAGE_SIZE = 50;
 
@@ -34,20 +37,28 @@ function listNotices(notices, type) {
 
 /**
  * Returns the sections of the Sync screen that have rows, each a page at a time. Failed changes are
- * oldest first, since a later one may follow from an earlier one; all else is newest first.
+ * oldest first, since a later one may follow from an earlier one. Uploads are in the order in which
+ * they are sent, and all else is newest first.
  *
  * @param {import('./useSyncActions').SyncActions} actions
  */
 export function useSyncSections(actions) {
   const { t } = useTranslation();
   const outbox = useOutbox();
+  const uploads = useUnfinishedUploads();
   const notices = useSyncState((state) => state.notices);
   const [rowLimits, setRowLimits] = useState({});
   const getRowLimit = (key) => rowLimits[key] ?? PAGE_SIZE;
 
   const failedItems = outbox.filter(isFailed);
-  const failedRows = createRows(FailedChangeRow, failedItems);
-  const pendingRows = createRows(PendingChangeRow, outbox.filter(isPending).reverse());
+  const failedRows = [
+    ...createRows(FailedChangeRow, failedItems),
+    ...createRows(FailedUploadRow, uploads.filter(isFailed)),
+  ];
+  const pendingRows = [
+    ...createRows(PendingUploadRow, uploads.filter(isPending)),
+    ...createRows(PendingChangeRow, outbox.filter(isPending).reverse()),
+  ];
 
   const createNoticeSection = (type, Row) => {
     const items = listNotices(notices, type);
