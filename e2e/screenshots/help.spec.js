@@ -1,18 +1,18 @@
-import { capture, test } from '../support';
+import { capture, getButton, test } from '../support';
 
 test('help sheet', async ({ account, openDevice }) => {
   const { page } = await openDevice({ account });
-  await page.getByRole('button', { name: /^Raises:/ }).tap();
-  await page.getByRole('button', { name: 'Add raise' }).tap();
+  await getButton(page, /^Raises:/).tap();
+  await getButton(page, 'Add raise').tap();
 
-  await page.getByRole('button', { name: 'Help: Applies to' }).tap();
+  await getButton(page, 'Help: Applies to').tap();
   await capture(page, 'help-sheet-field');
 
-  await page.getByRole('button', { name: 'From', exact: true }).tap();
+  await getButton(page, 'From').tap();
   await capture(page, 'help-sheet-related');
 
-  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).tap();
-  await page.getByRole('button', { name: 'Help: Raise form' }).tap();
+  await getButton(page.getByRole('dialog'), 'Close').tap();
+  await getButton(page, 'Help: Raise form').tap();
   await capture(page, 'help-sheet-screen');
 });
 
@@ -20,19 +20,19 @@ test('Help screen', async ({ account, openDevice }) => {
   const { page } = await openDevice({ account });
   const searchField = page.getByRole('searchbox', { name: 'Search help' });
 
-  await page.getByRole('button', { name: 'Browse all help' }).tap();
+  await getButton(page, 'Browse all help').tap();
   await capture(page, 'help-areas');
 
-  await page.getByRole('button', { name: /^How Registra works/ }).tap();
+  await getButton(page, /^How Registra works/).tap();
   await capture(page, 'help-group');
 
   await searchField.fill('tax');
   await capture(page, 'help-search');
 
-  await page.getByRole('button', { name: /^Tax codes/ }).tap();
+  await getButton(page, /^Tax codes/).tap();
   await capture(page, 'help-topic');
 
-  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).tap();
+  await getButton(page.getByRole('dialog'), 'Close').tap();
   await searchField.fill('xylophone');
   await capture(page, 'help-no-match');
 });

@@ -72,6 +72,9 @@ function SheetPanel({ scrollable = true, tall, contentKey, footer, children, ...
   const maxHeight = frame.height - useSafeAreaInsets().top - topGap;
   const width = Math.min(frame.width, sizes.maxContentWidth);
   const bottomPadding = useBottomPadding();
+  // Content that runs off the bottom edge shows that there is more to scroll to.
+  const scrollPadding = scrollable && !footer ? bottomPadding : 0;
+  const panelPadding = bottomPadding - scrollPadding;
   const progress = useModalProgress();
   // The keyboard's offset is negative while it is open.
   const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
@@ -79,7 +82,10 @@ function SheetPanel({ scrollable = true, tall, contentKey, footer, children, ...
   const panelHeight = useSharedValue(maxHeight);
 
   const animatedStyle = useAnimatedStyle(() => ({
-    paddingBottom: Math.max(bottomPadding, spacing.sm - keyboardOffset.get()),
+    paddingBottom:
+      keyboardOffset.get() < 0
+        ? Math.max(panelPadding, spacing.sm - keyboardOffset.get())
+        : panelPadding,
     transform: [{ translateY: (1 - progress.get()) * panelHeight.get() + dragOffset.get() }],
   }));
 
@@ -101,7 +107,11 @@ function SheetPanel({ scrollable = true, tall, contentKey, footer, children, ...
             key={contentKey}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.scrollContent}
+            persistentScrollbar
+            contentContainerStyle={[
+              styles.scrollContent,
+              { paddingBottom: spacing.sm + scrollPadding },
+            ]}
           >
             {children}
           </ScrollView>
@@ -123,6 +133,6 @@ const useStyles = createThemedStyles(({ colors, radii, shadows }) => ({
     boxShadow: shadows.sheet,
   },
   body: { flexGrow: 1, flexShrink: 1 },
-  scrollContent: { paddingHorizontal: spacing.xl, paddingBottom: spacing.sm },
+  scrollContent: { paddingHorizontal: spacing.xl },
   footer: { gap: spacing.xs, paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
 }));

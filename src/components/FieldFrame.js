@@ -20,6 +20,9 @@ import { Icon } from './Icon';
  * @property {object} [style]
  */
 
+/** The control itself carries the label for screen readers. */
+const VISUAL_ONLY = { accessible: false, importantForAccessibility: 'no' };
+
 function getLabelColor({ isInvalid, isFocused }) {
   if (isInvalid) return 'error';
   return isFocused ? 'primary' : 'textSecondary';
@@ -66,6 +69,7 @@ export function FieldFrame({
           <View style={styles.texts}>
             {isLabelFloating ? (
               <AppText
+                {...VISUAL_ONLY}
                 variant="caption"
                 color={getLabelColor({ isInvalid, isFocused })}
                 numberOfLines={1}
@@ -74,7 +78,7 @@ export function FieldFrame({
               </AppText>
             ) : (
               <View style={styles.restingLabel}>
-                <AppText variant="input" color="textSecondary" numberOfLines={1}>
+                <AppText {...VISUAL_ONLY} variant="input" color="textSecondary" numberOfLines={1}>
                   {label}
                 </AppText>
               </View>

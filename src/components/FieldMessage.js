@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { createThemedStyles } from '../styles/createThemedStyles';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -14,6 +15,7 @@ import { Touchable } from './Touchable';
  */
 export function FieldMessage({ error, errorAction, hint }) {
   const styles = useStyles();
+  useAnnouncement(error);
 
   if (error) {
     return (
@@ -21,7 +23,7 @@ export function FieldMessage({ error, errorAction, hint }) {
         <Icon name="alert-circle" size={16} color="error" style={styles.errorIcon} />
         <AppText
           role="alert"
-          aria-live="polite"
+
           variant="bodySmall"
           weight="medium"
           color="error"

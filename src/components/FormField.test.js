@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { pressButton } from '../../test/recordScreens';
 import { renderScreen } from '../../test/renderScreen';
@@ -12,6 +13,14 @@ describe('FormField', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent('Code already in use');
     expect(screen.queryByText('Unique')).toBeNull();
+  });
+
+  test('announces its error to screen readers', () => {
+    renderScreen(<FormField label="Rate" error="Must be between 0 and 100" />);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Must be between 0 and 100',
+    );
   });
 
   test('offers the action of its error', async () => {

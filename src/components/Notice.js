@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { createThemedStyles } from '../styles/createThemedStyles';
 import { getToneColors } from '../styles/theme';
 import { useTheme } from '../styles/useTheme';
@@ -16,7 +17,7 @@ const TONE_ICONS = {
 };
 
 /**
- * An inline message. Screen readers announce it when it appears.
+ * An inline message. Screen readers announce a warning or an error when it appears.
  * @param {object} props
  * @param {import('../styles/theme').Tone} [props.tone]
  * @param {string} [props.title]
@@ -38,6 +39,8 @@ export function Notice({
 }) {
   const styles = useStyles();
   const { label: accentColor, fill } = getToneColors(tone, useTheme());
+  const isUrgent = tone === 'error' || tone === 'warning';
+  useAnnouncement(isUrgent && [title, message].filter(Boolean).join('\n'));
 
   return (
     <View style={[styles.notice, { backgroundColor: fill }, style]}>
@@ -45,7 +48,7 @@ export function Notice({
       <View
         accessible
         role={tone === 'error' ? 'alert' : undefined}
-        aria-live="polite"
+
         style={styles.texts}
       >
         {Boolean(title) && (

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { createThemedStyles } from '../styles/createThemedStyles';
@@ -22,6 +22,9 @@ export function SwipeableRow({ action, onPress, children }) {
   const { colors } = useTheme();
   const styles = useStyles();
   const [isRevealed, setIsRevealed] = useState(false);
+  // Stable callbacks, so that revealing the action does not rebuild the gesture in mid-swipe.
+  const revealAction = useCallback(() => setIsRevealed(true), []);
+  const hideAction = useCallback(() => setIsRevealed(false), []);
 
   const renderAction = (_progress, _translation, swipeable) => (
     <Touchable
@@ -54,8 +57,8 @@ export function SwipeableRow({ action, onPress, children }) {
     <ReanimatedSwipeable
       overshootRight={false}
       renderRightActions={renderAction}
-      onSwipeableOpenStartDrag={() => setIsRevealed(true)}
-      onSwipeableClose={() => setIsRevealed(false)}
+      onSwipeableOpenStartDrag={revealAction}
+      onSwipeableClose={hideAction}
       childrenContainerStyle={styles.row}
     >
       {children({

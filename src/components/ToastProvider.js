@@ -1,26 +1,28 @@
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { ToastContext } from '../hooks/useToast';
 import { createThemedStyles } from '../styles/createThemedStyles';
-import { durations, sizes } from '../styles/tokens';
+import { durations, sizes, spacing } from '../styles/tokens';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
 const MESSAGE_TIMEOUT_MS = 4000;
 const ACTION_TIMEOUT_MS = 8000;
 
-/** Provides `useToast`, and shows the current toast above the `Fab` and the `BottomBar`. */
+/** Provides `useToast`, and shows the current toast above the `Fab` and the keyboard. */
 export function ToastProvider({ children }) {
   const styles = useStyles();
   const bottom = useSafeAreaInsets().bottom + sizes.listBottomPadding;
   const [toast, setToast] = useState(null);
+  useAnnouncement(toast?.message);
 
   useEffect(() => {
     if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.message);
+
     const timeout = setTimeout(
       () => setToast(null),
       toast.action ? ACTION_TIMEOUT_MS : MESSAGE_TIMEOUT_MS,
@@ -37,7 +39,10 @@ export function ToastProvider({ children }) {
     <ToastContext value={setToast}>
       {children}
       {toast && (
-        <View style={[styles.container, { bottom }]}>
+        <KeyboardStickyView
+          offset={{ opened: bottom - spacing.lg }}
+          style={[styles.container, { bottom }]}
+        >
           <Animated.View
             role="status"
             entering={FadeIn.duration(durations.short)}
@@ -54,13 +59,13 @@ export function ToastProvider({ children }) {
               </Touchable>
             )}
           </Animated.View>
-        </View>
+        </KeyboardStickyView>
       )}
     </ToastContext>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, radii, shadows }) => ({
   container: {
     position: 'absolute',
     left: spacing.lg,

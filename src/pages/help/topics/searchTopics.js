@@ -3,6 +3,7 @@ import { createSearchMatcher, createSearchText } from '../../../utils/text';
 /**
  * Indexes `topics` and returns a function that finds those with every word of a query. Matches in
  * the title come first, then matches that also need the group's title, then matches in the text.
+ * Within each rank, a shorter title is the closer match.
  * @template {import('./topics').Topic & { groupTitle: string }} T
  * @param {T[]} topics
  * @returns {(query: string) => T[]}
@@ -31,7 +32,10 @@ export function createTopicSearch(topics) {
         rank: textsByRank.findIndex((text) => matchesQuery(text)),
       }))
       .filter(({ rank }) => rank !== -1)
-      .sort((first, second) => first.rank - second.rank)
+      .sort(
+        (first, second) =>
+          first.rank - second.rank || first.topic.title.length - second.topic.title.length,
+      )
       .map(({ topic }) => topic);
   };
 }

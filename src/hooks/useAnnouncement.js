@@ -1,0 +1,12 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/**
+ * Has the screen reader speak `message` when it appears or changes. iOS has no live regions.
+ * @param {string | false | undefined} message
+ */
+export function useAnnouncement(message) {
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+}
