@@ -53,6 +53,8 @@
  *   initial order, where it is not the label's.
  * @property {(record: RecordValues) => FieldErrors} [validateRules] The cross-field rules.
  * @property {string} [rowValueField] The field shown at a row's trailing edge.
+ * @property {(record: EntityRecord, t: FormatContext['t']) => object | null} [getRowTag] The
+ *   `Tag` props of a marker at a row's trailing edge.
  * @property {boolean} [hasInitials] Whether a row shows initials instead of the icon.
  * @property {string} [firstCode] The code offered to the first record; later ones count up.
  */

@@ -70,5 +70,5 @@ export function RecordEditorFooter({ form: { record, disableGuard }, getInUseAct
 const useStyles = createThemedStyles(({ spacing }) => ({
   header: { marginTop: spacing.sm },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.md },
-  button: { flexGrow: 1, minWidth: '45%' },
+  button: { flexGrow: 1, minWidth: '48%' },
 }));

@@ -1,20 +1,11 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getFieldLabel } from '../../entities/labels';
-import { useSettings } from '../../hooks/useRecords';
+import { useRecordsQuery, useSettings } from '../../hooks/useRecords';
+import { describeFailure } from '../../services/audit/describeFailure';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { SOURCE_APP } from '../../sync/outbox';
-import { getErrorMessage } from '../../utils/errorMessage';
 import { Notice } from '../Notice';
-
-function getFailureMessage({ change, error }, t) {
-  if (error.code === 'record_in_use') return t('records.editor.failedDeleteMessage');
-  const value = getErrorMessage(error, t);
-  const reason = error.field
-    ? t('common.labelWithValue', { label: getFieldLabel(change.entityType, error.field, t), value })
-    : value;
-  return t('records.editor.failedMessage', { reason });
-}
 
 /**
  * Says that a record has a failed change, is deleted or inactive, or came from another app.
@@ -26,12 +17,15 @@ export function RecordNotices({ record, failedItem }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isCentralized = useSettings()?.mode === 'centralized';
+  const failure = useRecordsQuery(
+    useCallback((client) => failedItem && describeFailure(client, failedItem, t), [failedItem, t]),
+  );
 
   const notices = [
-    failedItem && {
+    failure && {
       tone: 'error',
       title: t('records.editor.failedTitle'),
-      message: getFailureMessage(failedItem, t),
+      message: failure.explanation,
     },
     record.deleted && {
       tone: 'warning',

@@ -23,11 +23,14 @@ export const breakTime = {
   searchFields: ['name'],
   getLabel: (record) => record.name,
   getSortValue: (record) => record.start,
-  getSummaryParts: ({ start, end, paid }, { t, formatters }) => [
+  getSummaryParts: ({ start, end }, { t, formatters }) => [
     formatters.formatTimeRange(start, end),
     formatDuration(countMinutesBetween(start, end), t),
-    t(paid ? 'entities.breakTime.paid' : 'entities.breakTime.unpaid'),
   ],
+  getRowTag: ({ paid }, t) =>
+    paid
+      ? { label: t('entities.breakTime.paid'), tone: 'success' }
+      : { label: t('entities.breakTime.unpaid') },
   validateRules: ({ start, end }) =>
     start && end && end <= start ? { end: { code: 'end_before_start' } } : {},
 };

@@ -25,7 +25,10 @@ export const holiday = {
     return [
       formatters.formatDate(nextDate, 'weekday'),
       count === 0 ? t('entities.holiday.today') : t('entities.holiday.inDays', { count }),
-      record.recurringYearly && t('entities.holiday.yearly'),
     ];
   },
+  getRowTag: ({ recurringYearly }, t) =>
+    recurringYearly
+      ? { label: t('entities.holiday.yearly'), icon: 'repeat', tone: 'primary' }
+      : null,
 };

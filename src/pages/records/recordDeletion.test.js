@@ -16,6 +16,7 @@ import {
   runRowAction,
   typeText,
 } from '../../../test/recordScreens';
+import { receiveRecords, rejectLastChange } from '../../../test/serverResponses';
 import { deleteRecord } from '../../services/deleteRecord';
 import { getRecord, getSettings } from '../../services/queryRecords';
 
@@ -67,6 +68,20 @@ test('deleting a default says what deactivation does to new records', async () =
 
   expect(screen.getByText('Default customer category')).toBeOnTheScreen();
   expect(screen.getByText('New records no longer start with it')).toBeOnTheScreen();
+});
+
+test('Undo after deleting a record with a refused duplicate code reopens its values', async () => {
+  await createCustomer(client, { code: 'C001', name: 'Northwind Bakery' });
+  await rejectLastChange(client);
+  await receiveRecords(client, [{ entityType: 'customer', code: 'C001', name: 'Acorn' }]);
+  renderList(client, 'customer');
+  await runRowAction(/Northwind/, 'menu');
+  await pressButton('Edit');
+  await pressButton('Delete');
+
+  await pressButton('Undo');
+
+  expect(screen.getByLabelText('Name (required)')).toHaveDisplayValue('Northwind Bakery');
 });
 
 test('a failed storage write is reported and keeps the row', async () => {

@@ -31,9 +31,9 @@ test.each([
     { type: 'percent', value: 25, appliesTo: 'evening', fromTime: '18:00', toTime: '22:00' },
   ],
   ['raise', '+£12.50 · Weekend', { type: 'amount', value: 1250, appliesTo: 'weekend' }],
-  ['breakTime', '12:00–13:15 · 1 h 15 min · Unpaid', { start: '12:00', end: '13:15' }],
+  ['breakTime', '12:00–13:15 · 1 h 15 min', { start: '12:00', end: '13:15' }],
   ['resource', 'Vehicle · Capacity 3', { kind: 'Vehicle', capacity: 3 }],
-  ['holiday', 'Monday · in 9 days · Yearly', { date: '2020-01-18', recurringYearly: true }],
+  ['holiday', 'Monday · in 9 days', { date: '2020-01-18', recurringYearly: true }],
   ['holiday', '8 Jan 2027 · past', { date: '2027-01-08' }],
 ])('a %s row reads "%s"', async (entityType, expectedSummary, values) => {
   await createRecord(client, entityType, { name: 'Example', ...values });
@@ -41,6 +41,18 @@ test.each([
   renderList(client, entityType);
 
   expect(screen.getByText(expectedSummary)).toBeOnTheScreen();
+});
+
+test.each([
+  ['holiday', 'Yearly', { date: '2020-01-18', recurringYearly: true }],
+  ['breakTime', 'Paid', { start: '10:00', end: '10:15', paid: true }],
+  ['breakTime', 'Unpaid', { start: '12:00', end: '12:30' }],
+])('a %s row is marked %s', async (entityType, expectedTag, values) => {
+  await createRecord(client, entityType, { name: 'Example', ...values });
+
+  renderList(client, entityType);
+
+  expect(screen.getByText(expectedTag)).toBeOnTheScreen();
 });
 
 test('a tax code row shows the exact rate', async () => {

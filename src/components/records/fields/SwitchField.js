@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { createThemedStyles } from '../../../styles/createThemedStyles';
 import { SwitchRow } from '../../SwitchRow';
@@ -9,6 +9,7 @@ export function SwitchField({ label, helpTopic, value, onChange }) {
   return (
     <View style={styles.frame}>
       <SwitchRow label={label} helpTopic={helpTopic} checked={value} onChange={onChange} />
+      <View style={styles.border} />
     </View>
   );
 }
@@ -17,10 +18,16 @@ const useStyles = createThemedStyles(({ colors, radii }) => ({
   frame: {
     minHeight: 56,
     justifyContent: 'center',
+    borderRadius: radii.field,
+    backgroundColor: colors.surface,
+    overflow: 'hidden',
+  },
+  // An overlay, so that the label and the help button align with those of the other fields.
+  border: {
+    ...StyleSheet.absoluteFill,
     borderWidth: 1,
     borderRadius: radii.field,
     borderColor: colors.fieldBorder,
-    backgroundColor: colors.surface,
-    overflow: 'hidden',
+    pointerEvents: 'none',
   },
 }));
