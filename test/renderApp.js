@@ -63,8 +63,13 @@ export async function createSignedInAdapters(signInOverrides, prepare) {
   return session.adapters;
 }
 
-export async function pressButton(name, container = screen) {
-  fireEvent.press(container.getByRole('button', { name }));
+export async function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await flushUpdates();
+}
+
+export async function pressRadio(name) {
+  fireEvent.press(screen.getByRole('radio', { name }));
   await flushUpdates();
 }
 

@@ -20,6 +20,7 @@ export function AcceptInvitationSheet({ invitation, onDismiss }) {
   const session = useSession();
   const form = useRequestForm({
     defaultValues: { displayName: useSessionState(selectSuggestedDisplayName) },
+    messagesByErrorCode: { not_found: t('auth.invitations.unavailable') },
     onSubmit: ({ displayName }) => acceptInvitation(session, invitation.id, displayName.trim()),
   });
 

@@ -12,9 +12,16 @@ import { useAdapters } from './useAdapters';
  * @param {Record<string, unknown>} options.defaultValues
  * @param {(values: object) => Promise<unknown>} options.onSubmit
  * @param {Record<string, string>} [options.fieldsByErrorCode] for errors that name no field
+ * @param {Record<string, string>} [options.messagesByErrorCode] replaces a code's general text
  * @param {unknown} [options.resetKey] A new value resets the form to the current `defaultValues`.
  */
-export function useRequestForm({ defaultValues, onSubmit, fieldsByErrorCode = {}, resetKey }) {
+export function useRequestForm({
+  defaultValues,
+  onSubmit,
+  fieldsByErrorCode = {},
+  messagesByErrorCode = {},
+  resetKey,
+}) {
   const { t } = useTranslation();
   const { haptics } = useAdapters();
   const form = useForm({ defaultValues });
@@ -29,8 +36,9 @@ export function useRequestForm({ defaultValues, onSubmit, fieldsByErrorCode = {}
   function showError(error) {
     const fieldName = fieldsByErrorCode[error.code] ?? error.field;
     const errorPath = fieldName in defaultValues ? fieldName : 'root.request';
+    const message = messagesByErrorCode[error.code] ?? getErrorMessage(error, t);
     haptics.notifyError();
-    form.setError(errorPath, { message: getErrorMessage(error, t) }, { shouldFocus: true });
+    form.setError(errorPath, { message }, { shouldFocus: true });
   }
 
   async function submit() {

@@ -10,10 +10,10 @@ import { useRequestForm } from '../../hooks/useRequestForm';
 import { useSession, useSessionState } from '../../hooks/useSession';
 import { SIGN_IN_CODE_LENGTH, signInWithCode } from '../../services/session/signIn';
 import { CodeField } from './components/CodeField';
+import { ExplanationCard } from './components/ExplanationCard';
 import { LinkNotice } from './components/LinkNotice';
 import { ResendButton } from './components/ResendButton';
 import { StepHeader } from './components/StepHeader';
-import { StepList } from './components/StepList';
 import { useStepStyles } from './styles/StepStyles';
 
 export function CheckMailScreen() {
@@ -46,7 +46,7 @@ export function CheckMailScreen() {
       <FormScrollView contentContainerStyle={styles.content}>
         <LinkNotice />
         <View>
-          <StepList steps={[openLinkStep]} />
+          <ExplanationCard items={[openLinkStep]} />
           <SectionHeader
             title={t('auth.checkMail.codeTitle', { length: SIGN_IN_CODE_LENGTH })}
             helpTopic="auth.code"

@@ -8,9 +8,9 @@ import { FormScrollView } from '../../components/FormScrollView';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useRequestForm } from '../../hooks/useRequestForm';
+import { ExplanationCard } from './components/ExplanationCard';
 import { LinkNotice } from './components/LinkNotice';
 import { StepHeader } from './components/StepHeader';
-import { StepList } from './components/StepList';
 import { useSendMail } from './hooks/useSendMail';
 import { useStepStyles } from './styles/StepStyles';
 
@@ -71,7 +71,7 @@ export function RequestMailScreen({ navigation, route }) {
         />
         <View>
           <SectionHeader title={t('auth.requestMail.stepsTitle')} />
-          <StepList steps={steps} />
+          <ExplanationCard items={steps} />
         </View>
       </FormScrollView>
     </Screen>

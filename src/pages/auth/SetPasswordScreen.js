@@ -20,6 +20,7 @@ export function SetPasswordScreen() {
 
   const form = useRequestForm({
     defaultValues: { password: '' },
+    messagesByErrorCode: { wrong_password: t('auth.setPassword.linkTooOld') },
     onSubmit: (request) => setPassword(session, request),
   });
 

@@ -1,6 +1,7 @@
 import { createApiClient } from '../../api/apiClient';
 import { createSessionStorage } from '../../storage/sessionStorage';
 import { createSessionStore, SIGNED_OUT_STATE } from '../../stores/sessionStore';
+import { listUnfinishedUploads } from '../../sync/uploads';
 import { closeWorkspace } from '../workspaceClient';
 
 /**
@@ -56,6 +57,12 @@ export async function endSession(session, outcome) {
   ]);
 }
 
+/** Reads the cached counts, because a 401 can arrive before the outbox has loaded. */
+function getCachedUnsyncedCount(client) {
+  const { pendingCount, failedCount } = client.recordsStore.getState().summary;
+  return pendingCount + failedCount + listUnfinishedUploads(client).length;
+}
+
 /**
  * Ends the session when the server refuses its token in a call of `api`.
  * @param {SessionClient} session
@@ -67,7 +74,9 @@ export function endSessionOnUnauthorized(session, api) {
   api.interceptors.response.use(null, (error) => {
     const state = session.store.getState();
     if (error.code === 'unauthorized' && token && token === state.token) {
-      const unsyncedCount = state.workspaceClient?.recordsStore.getState().outbox.size ?? 0;
+      const unsyncedCount = state.workspaceClient
+        ? getCachedUnsyncedCount(state.workspaceClient)
+        : 0;
       // Not awaited, because closing the workspace waits for this very call. After a failed write
       // the next start restores the token, and the server refuses it again.
       endSession(session, { reason: 'expired', unsyncedCount }).catch(() => {});

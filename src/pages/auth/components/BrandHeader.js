@@ -1,16 +1,32 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppHeader } from '../../../components/AppHeader';
 import { AppMark } from '../../../components/AppMark';
 import { AppText } from '../../../components/AppText';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
 
+/** Below this window height, the full header would push the Sign in button out of view. */
+const MIN_FULL_HEADER_HEIGHT = 700;
+
 /** The header of Sign-in: the app's mark, name and tagline. */
 export function BrandHeader() {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { height } = useWindowDimensions();
 
+  if (height < MIN_FULL_HEADER_HEIGHT) {
+    return (
+      <AppHeader navigationIcon="none" title={t('common.appName')} helpTopic="auth.signIn">
+        <View style={styles.compactBrand}>
+          <AppMark onBlue size={48} />
+          <AppText variant="input" color="onHeaderSecondary" style={styles.compactTagline}>
+            {t('auth.signIn.tagline')}
+          </AppText>
+        </View>
+      </AppHeader>
+    );
+  }
   return (
     <AppHeader navigationIcon="none" helpTopic="auth.signIn">
       <View style={styles.brand}>
@@ -30,4 +46,6 @@ const useStyles = createThemedStyles(({ spacing }) => ({
   brand: { alignItems: 'center', paddingTop: spacing.sm, paddingBottom: spacing.xxl },
   name: { marginTop: spacing.lg },
   tagline: { maxWidth: 220, marginTop: 6 },
+  compactBrand: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  compactTagline: { flex: 1 },
 }));

@@ -32,7 +32,13 @@ export function DownloadProgress({ progress }) {
   );
 }
 
-const useStyles = createThemedStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
   container: { flexGrow: 1, justifyContent: 'center' },
-  bar: { width: 232, height: 6, alignSelf: 'center', marginBottom: spacing.md },
+  bar: {
+    width: 232,
+    height: 6,
+    alignSelf: 'center',
+    marginBottom: spacing.md,
+    backgroundColor: colors.fieldBorder,
+  },
 }));

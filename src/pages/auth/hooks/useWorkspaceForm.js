@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+
 import { useAdapters } from '../../../hooks/useAdapters';
 import { useRequestForm } from '../../../hooks/useRequestForm';
 import { useSession, useSessionState } from '../../../hooks/useSession';
@@ -7,12 +9,14 @@ import { getDefaultPaperSize } from '../../../utils/region';
 
 /** Manages the form that creates a workspace, with defaults from the device's locale. */
 export function useWorkspaceForm() {
+  const { t } = useTranslation();
   const session = useSession();
   const { currencyCode, regionCode } = useAdapters().locale.useDeviceLocale();
   const displayName = useSessionState(selectSuggestedDisplayName);
 
   return useRequestForm({
     defaultValues: { name: '', displayName, mode: 'centralized', language: null, currencyCode },
+    messagesByErrorCode: { forbidden: t('auth.setup.notAllowed') },
     onSubmit: (values) =>
       createWorkspace(session, {
         ...values,

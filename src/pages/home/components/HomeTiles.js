@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
 import { FormScrollView } from '../../../components/FormScrollView';
+import { IconCircle } from '../../../components/IconCircle';
 import { InvitationList } from '../../../components/InvitationList';
-import { useHasRoute } from '../../../navigation/useHasRoute';
+import { ListRow } from '../../../components/ListRow';
 import { splitIntoBatches } from '../../../utils/batches';
 import { useColumnCount } from '../hooks/useColumnCount';
 import { useHomeStyles } from '../styles/HomeStyles';
@@ -28,7 +29,6 @@ export function HomeTiles() {
   const { t } = useTranslation();
   const styles = useHomeStyles();
   const navigation = useNavigation();
-  const hasHelpScreen = useHasRoute('Help');
   const primaryRows = splitIntoBatches(PRIMARY_TILES, useColumnCount());
 
   return (
@@ -51,16 +51,17 @@ export function HomeTiles() {
           entityTypes={entityTypes}
         />
       ))}
-      {hasHelpScreen && (
-        <Button
-          variant="text"
-          compact
-          icon="book-open-page-variant-outline"
-          label={t('home.browseHelp')}
+      <Card style={styles.help}>
+        <ListRow
+          aria-label={t('home.browseHelp')}
+          leading={<IconCircle icon="book-open-page-variant-outline" size={36} />}
+          title={t('home.browseHelp')}
+          subtitle={t('home.browseHelpDescription')}
+          chevron
           onPress={() => navigation.navigate('Help')}
-          style={styles.help}
+          style={styles.helpRow}
         />
-      )}
+      </Card>
     </FormScrollView>
   );
 }

@@ -18,7 +18,7 @@ export function AccountHeader() {
   return (
     <AppHeader title={t('team.account.title')} helpTopic="team.account">
       <View style={styles.row}>
-        <Avatar name={displayName} tone="primary" size={56} />
+        <Avatar name={displayName} tone="primary" size={56} style={styles.avatar} />
         <View style={styles.texts}>
           <AppText variant="headline" color="onHeader" numberOfLines={2}>
             {displayName}
@@ -32,7 +32,8 @@ export function AccountHeader() {
   );
 }
 
-const useStyles = createThemedStyles(() => ({
+const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+  avatar: { backgroundColor: colors.headerField },
   texts: { flex: 1, gap: 2 },
 }));

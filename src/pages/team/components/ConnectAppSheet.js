@@ -27,6 +27,7 @@ export function ConnectAppSheet({ visible, onDismiss, onCreated }) {
 
   const form = useRequestForm({
     defaultValues: { name: '', access: 'readOnly', canWriteRelated: false },
+    messagesByErrorCode: { invalid_field: t('team.apps.reservedName') },
     async onSubmit(request) {
       onCreated(await createAppToken(client, request));
       confirmChange();

@@ -17,6 +17,7 @@ export function InviteSheet({ visible, onDismiss }) {
 
   const form = useRequestForm({
     defaultValues: { email: '', role: 'user' },
+    messagesByErrorCode: { service_unavailable: t('team.invitations.mailFailed') },
     async onSubmit(values) {
       const { email } = await sendInvitation(client, { ...values, language: i18n.language });
       confirmChange(t('team.invitations.sent', { email }));

@@ -13,7 +13,7 @@ import { leaveWorkspace } from '../../../services/team/workspace';
 import { spacing } from '../../../styles/tokens';
 import { useOverlay } from '../hooks/useOverlay';
 import { useTeamMutation } from '../hooks/useTeamMutation';
-import { useTeamQuery } from '../hooks/useTeamQueries';
+import { useMembersQuery } from '../hooks/useTeamQueries';
 import { RenameSheet } from './RenameSheet';
 
 /**
@@ -26,7 +26,7 @@ export function OpenWorkspaceSection({ isOffline }) {
   const userId = useWorkspaceClient().session.user.id;
   const { name, isAdmin } = useMembership();
   const { pendingCount, failedCount } = useSyncStatus();
-  const mustStay = isLastAdmin(useTeamQuery().data?.members ?? [], userId);
+  const mustStay = isLastAdmin(useMembersQuery().data ?? [], userId);
   const { openOverlay, getOverlayProps } = useOverlay();
   const leaveDialogProps = getOverlayProps('leave');
   const unsyncedCount = pendingCount + failedCount;

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
 import { LoadingState } from '../../../components/LoadingState';
 import { getErrorMessage } from '../../../utils/errorMessage';
@@ -22,6 +23,16 @@ export function QueryFallback({ query, offlineMessage }) {
         title={t('team.needsConnection')}
         message={offlineMessage}
         onRetry={query.refetch}
+      />
+    );
+  }
+  if (query.error.code === 'forbidden') {
+    return (
+      <EmptyState
+        icon="lock-outline"
+        tone="neutral"
+        title={t('team.adminsOnly')}
+        message={t('team.adminsOnlyMessage')}
       />
     );
   }

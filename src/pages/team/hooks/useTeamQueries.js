@@ -26,6 +26,12 @@ export function useTeamQuery() {
 }
 
 /** @returns {UseQueryResult} */
+export function useMembersQuery() {
+  const client = useWorkspaceClient();
+  return useQuery({ queryKey: ['workspace', 'members'], queryFn: () => listMembers(client) });
+}
+
+/** @returns {UseQueryResult} */
 export function useAppTokensQuery() {
   const client = useWorkspaceClient();
   return useQuery({ queryKey: ['workspace', 'appTokens'], queryFn: () => listAppTokens(client) });

@@ -4,13 +4,13 @@ import { ListRow } from '../../../components/ListRow';
 import { sizes } from '../../../styles/tokens';
 
 /**
- * Explains what happens next.
- * @param {{ steps: { icon: string, title: string, description: string }[] }} props
+ * A card of short explanations, each with an icon.
+ * @param {{ items: { icon: string, title: string, description: string }[] }} props
  */
-export function StepList({ steps }) {
+export function ExplanationCard({ items }) {
   return (
     <Card dividerInset={sizes.rowDividerInset}>
-      {steps.map(({ icon, title, description }) => (
+      {items.map(({ icon, title, description }) => (
         <ListRow
           key={icon}
           leading={<IconCircle icon={icon} />}
