@@ -81,8 +81,7 @@ const useStyles = createThemedStyles(({ colors, radii, shadows }) => ({
     borderRadius: radii.field,
     backgroundColor: colors.inverseSurface,
     boxShadow: shadows.fab,
-    pointerEvents: 'box-none',
   },
-  message: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: 14, pointerEvents: 'none' },
+  message: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: 14 },
   action: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.lg },
 }));
