@@ -33,7 +33,11 @@ export function useFilePicker({ onPick, mimeTypes }) {
       });
       if (!file) return;
       setIsProcessing(true);
-      await onPick(file, source);
+      await onPick(file, source).catch(async (error) => {
+        // The picker's copy of a refused file can take gigabytes.
+        await adapters.files.remove(file.uri);
+        throw error;
+      });
     } catch (error) {
       if (error.code === 'camera_denied') setOpenSheet('cameraDenied');
       else showToast({ message: getSaveErrorMessage(error, t) });

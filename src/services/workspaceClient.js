@@ -81,6 +81,7 @@ export async function openWorkspace(client) {
 export async function closeWorkspace(client) {
   client.abortController.abort();
   await client.enqueueSyncCycle(() => {});
+  await Promise.allSettled(client.activeDownloads.values());
   await client.enqueueUploadCycle(() => {});
   await client.enqueueUploadWrite(() => {});
   await client.enqueueTask(() => {});

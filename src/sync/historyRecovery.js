@@ -82,9 +82,9 @@ async function copyUnsyncedData(client, stagingClient) {
   const outboxItems = listOutboxItems(client)
     .filter((item) => !serverEntryIds.has(item.change.id))
     .map((item) => (isFailed(item) ? createRetryItem(item, createUuid()) : item));
-  const items = [...requeuedItems, ...outboxItems];
-  await appendItems(stagingClient, items);
-  await requeueUploads(client, items);
+  await appendItems(stagingClient, [...requeuedItems, ...outboxItems]);
+  // A change that the restored server has just accepted can name a file from before the restore.
+  await requeueUploads(client, [...requeuedItems, ...listOutboxItems(client)]);
 
   const at = stagingClient.syncStore.getState().checkpoint.lastSyncedAt;
   await addNotices(stagingClient, [

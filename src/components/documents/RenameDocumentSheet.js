@@ -45,6 +45,7 @@ export function RenameDocumentSheet({ visible, document, onDismiss }) {
       >
         <View style={styles.field}>
           <FormField
+            autoFocus
             selectTextOnFocus
             enterKeyHint="done"
             label={getFieldLabel('document', 'title', t)}

@@ -170,6 +170,15 @@ test('a file error is shown in a toast', async () => {
   expect(screen.getByText(/Couldn’t read this file/)).toBeOnTheScreen();
 });
 
+test('a file over 50 MB is refused and not kept', async () => {
+  client.adapters.documentPicker.nextFile = { name: 'Tour.mp4', content: Buffer.alloc(52_428_801) };
+
+  await chooseSource(/Choose a file/);
+
+  expect(screen.getByText(/larger than 50 MB/)).toBeOnTheScreen();
+  expect(client.adapters.files.contents.size).toBe(0);
+});
+
 describe('when the camera permission is refused', () => {
   beforeEach(async () => {
     client.adapters.imagePicker.hasCameraPermission = false;

@@ -9,6 +9,8 @@ import { useRecordNavigation } from '../../../hooks/useRecordNavigation';
 import { useRecordSummary } from '../../../hooks/useRecordSummary';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
 
+const MAX_HEADLINE_LENGTH = 36;
+
 /** @param {{ customer: import('../../../entities/types').EntityRecord }} props */
 export function CustomerHeader({ customer }) {
   const { t } = useTranslation();
@@ -26,7 +28,12 @@ export function CustomerHeader({ customer }) {
       <View style={styles.identity}>
         <RecordIcon record={customer} hex={color?.hex} size={56} />
         <View style={styles.texts}>
-          <AppText role="heading" variant="headline" color="onHeader" numberOfLines={2}>
+          <AppText
+            role="heading"
+            variant={customer.name.length > MAX_HEADLINE_LENGTH ? 'title' : 'headline'}
+            color="onHeader"
+            numberOfLines={3}
+          >
             {customer.name}
           </AppText>
           <View style={styles.summary}>

@@ -15,6 +15,9 @@ import { createThemedStyles } from '../../../styles/createThemedStyles';
 import { AttachDocumentSheet } from './AttachDocumentSheet';
 import { PagedRows } from './PagedRows';
 
+/** Below a longer list, the buttons would be out of sight. */
+const MAX_ROW_COUNT_ABOVE_BUTTONS = 4;
+
 /** @typedef {import('../../../entities/types').EntityRecord} EntityRecord */
 
 /** @param {{ customer: EntityRecord, documents: EntityRecord[] }} props */
@@ -25,6 +28,7 @@ export function DocumentsTab({ customer, documents }) {
   const { actions, modal } = useDocumentActions();
   const { openPicker, isProcessing, sheetProps } = useDocumentUpload(customer.id);
   const [isAttachSheetOpen, setIsAttachSheetOpen] = useState(false);
+  const hasButtonsFirst = documents.length > MAX_ROW_COUNT_ABOVE_BUTTONS;
 
   const renderRow = (document) => (
     <DocumentRow
@@ -42,8 +46,31 @@ export function DocumentsTab({ customer, documents }) {
     />
   );
 
+  const buttons = (
+    <View style={[styles.buttons, hasButtonsFirst && styles.firstButtons]}>
+      <Button
+        variant="tonal"
+        icon="paperclip"
+        label={t('customers.documents.attach')}
+        disabled={customer.deleted}
+        onPress={() => setIsAttachSheetOpen(true)}
+        style={styles.button}
+      />
+      <Button
+        variant="tonal"
+        icon="tray-arrow-up"
+        label={t('customers.documents.upload')}
+        disabled={customer.deleted}
+        loading={isProcessing}
+        onPress={openPicker}
+        style={styles.button}
+      />
+    </View>
+  );
+
   return (
     <View>
+      {hasButtonsFirst && buttons}
       <PagedRows records={documents} renderRow={renderRow} />
       {documents.length === 0 && (
         <View style={styles.emptyState}>
@@ -56,25 +83,7 @@ export function DocumentsTab({ customer, documents }) {
           />
         </View>
       )}
-      <View style={styles.buttons}>
-        <Button
-          variant="tonal"
-          icon="paperclip"
-          label={t('customers.documents.attach')}
-          disabled={customer.deleted}
-          onPress={() => setIsAttachSheetOpen(true)}
-          style={styles.button}
-        />
-        <Button
-          variant="tonal"
-          icon="tray-arrow-up"
-          label={t('customers.documents.upload')}
-          disabled={customer.deleted}
-          loading={isProcessing}
-          onPress={openPicker}
-          style={styles.button}
-        />
-      </View>
+      {!hasButtonsFirst && buttons}
       <AttachDocumentSheet
         visible={isAttachSheetOpen}
         customerId={customer.id}
@@ -97,5 +106,6 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     padding: spacing.lg,
     paddingTop: 6,
   },
+  firstButtons: { paddingTop: spacing.md, paddingBottom: 6 },
   button: { flexGrow: 1, minWidth: '45%' },
 }));

@@ -46,7 +46,7 @@ export function RelatedGroup({ group: { entityType, records, totals } }) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, isDark, radii, spacing }) => ({
   header: { paddingLeft: spacing.lg, paddingBottom: 0 },
   totals: {
     gap: spacing.sm,
@@ -55,7 +55,7 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     paddingHorizontal: spacing.sm,
     paddingVertical: 10,
     borderRadius: radii.field,
-    backgroundColor: colors.background,
+    backgroundColor: isDark ? colors.surfaceVariant : colors.background,
   },
   total: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   totalLabel: { flex: 1 },

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { useAdapters } from '../../../hooks/useAdapters';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
+import { darkColors } from '../../../styles/tokens';
 import { useTheme } from '../../../styles/useTheme';
 
 /**
@@ -28,7 +29,7 @@ export function PdfPages({ uri, onError }) {
       />
       {position && (
         <View style={styles.position}>
-          <AppText variant="caption" color="inverseOnSurface" tabular>
+          <AppText variant="caption" color="onHeader" tabular>
             {t('documents.viewer.pagePosition', position)}
           </AppText>
         </View>
@@ -37,7 +38,7 @@ export function PdfPages({ uri, onError }) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+const useStyles = createThemedStyles(({ radii, spacing }) => ({
   container: { flex: 1 },
   position: {
     position: 'absolute',
@@ -46,7 +47,8 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: 6,
     borderRadius: radii.full,
-    backgroundColor: colors.inverseSurface,
+    // Pages are white in both themes.
+    backgroundColor: darkColors.surface,
     pointerEvents: 'none',
   },
 }));
