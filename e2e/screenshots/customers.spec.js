@@ -1,10 +1,11 @@
-import { capture, getButton, openCustomer, pushChanges, test } from '../support';
+import { capture, getButton, openCustomer, pushChanges, test, waitForPictures } from '../support';
 
 const selectTab = (page, name) => page.getByRole('tab', { name }).tap();
 
 test('customer with a file', async ({ openDevice, demoAccount }) => {
   const { page } = await openDevice({ account: demoAccount });
   await openCustomer(page, 'Northwind Bakery');
+  await waitForPictures(page, 1);
   await capture(page, 'customer-detail');
 
   await getButton(page, 'Attach').tap();

@@ -8,6 +8,7 @@ import {
   pushChanges,
   test,
   uploadFile,
+  waitForPictures,
 } from '../support';
 
 const LONG_PRESS = { delay: 700 };
@@ -38,6 +39,7 @@ test('document list', async ({ openDevice, demoAccount }) => {
   ]);
   const { page, context } = await openDevice({ account: demoAccount });
   await getButton(page, 'Documents').tap();
+  await waitForPictures(page, 2);
   await capture(page, 'documents-list');
 
   await getButton(page, /^Service agreement/).click(LONG_PRESS);
@@ -135,6 +137,7 @@ test('uploads', async ({ openDevice, account }) => {
 test('images', async ({ openDevice, demoAccount }) => {
   const { page, goOffline } = await openDevice({ account: demoAccount });
   await getButton(page, /^Images:/).tap();
+  await waitForPictures(page, 5);
   await getButton(page, /^Service van/).tap();
   await capture(page, 'images-editor');
   await getButton(page, 'Close').tap();

@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { expect } from '@playwright/test';
 
 import { getButton } from './locators';
 
@@ -17,6 +18,15 @@ export async function pickFile(page, buttonName, file) {
   const fileChooser = page.waitForEvent('filechooser');
   await getButton(page, buttonName).tap();
   await (await fileChooser).setFiles(file);
+}
+
+/**
+ * Waits until the topmost screen shows `count` stored pictures.
+ * @param {import('@playwright/test').Page} page
+ * @param {number} count
+ */
+export function waitForPictures(page, count) {
+  return expect(page.locator('img[src^="blob:"]:visible')).toHaveCount(count);
 }
 
 /**

@@ -5,7 +5,7 @@ export { callApi, uploadFile } from '../../dev/backend/api';
 export { pullWorkspace, pushChanges } from '../../dev/backend/changes';
 export { getDemoId } from '../../dev/demo/events';
 export { capture } from './capture';
-export { getDemoFilePath, openCustomer, pickFile } from './fileSteps';
+export { getDemoFilePath, openCustomer, pickFile, waitForPictures } from './fileSteps';
 export { test } from './fixtures';
 export { addCustomer, openFromSettings } from './homeSteps';
 export { getButton, getField } from './locators';
