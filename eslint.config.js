@@ -27,7 +27,7 @@ const IMPORT_ZONES = [
     message: 'Logic does not depend on screens.',
   },
   {
-    target: './src',
+    target: ['./index.js', './src'],
     from: ['./dev', './e2e', './test'],
     message: 'The app has to build without its development tooling.',
   },

@@ -1,5 +1,4 @@
 const {
-  SETUP_DAYS_AGO,
   buildCreateEvent,
   buildDeleteEvent,
   buildUpdateEvent,

@@ -1,3 +1,4 @@
+import { createFakeAdapters } from '../../test/fakes/createFakeAdapters';
 import { createPhoneAdapters } from './createPhoneAdapters';
 import { IosDateTimePicker } from './IosDateTimePicker';
 
@@ -24,4 +25,10 @@ test('the clock reads the system time', () => {
 
 test('iOS gets the wheel picker', () => {
   expect(createPhoneAdapters().DateTimePicker).toBe(IosDateTimePicker);
+});
+
+test('every adapter of the phone has a fake', () => {
+  const phoneAdapterNames = Object.keys(createPhoneAdapters());
+
+  expect(Object.keys(createFakeAdapters())).toEqual(expect.arrayContaining(phoneAdapterNames));
 });
