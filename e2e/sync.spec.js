@@ -138,6 +138,7 @@ test("after a database restore, a colleague's lost change is listed with its val
   await openSync(page);
 
   await restoreHistory();
+  await getButton(page, 'Sync now').tap();
 
   await expect(getText(page, 'History was replaced')).toBeVisible();
   await getButton(page, 'Show values').tap();

@@ -1,6 +1,14 @@
-import { capture, expect, pushChanges, signIn, test } from '../support';
+import { callApi, capture, expect, pushChanges, signIn, test } from '../support';
 import { getButton, getText, openAuditTrail, pickDate } from '../support/auditSteps';
 import { rewriteDatabase } from '../support/serverDatabase';
+
+/** The demo pushes a year of history at once, so each entry would otherwise have arrived today. */
+function backdateArrivals(backend) {
+  return rewriteDatabase(
+    backend,
+    `update audit_entries set received_at = at where conflicts = '{}'`,
+  );
+}
 
 async function captureSheet(page, buttonName, screenshotName) {
   await getButton(page, buttonName).tap();
@@ -14,7 +22,8 @@ async function openEntry(page, query, rowName) {
   await getText(page, 'When').first().waitFor();
 }
 
-test('audit trail and its filters', async ({ demoAccount, openDevice }) => {
+test('audit trail and its filters', async ({ backend, demoAccount, openDevice }) => {
+  await backdateArrivals(backend);
   const { page } = await openDevice({ account: demoAccount });
   await openAuditTrail(page);
   await getButton(page, /Lift truck 2/).waitFor();
@@ -39,7 +48,8 @@ test('audit trail and its filters', async ({ demoAccount, openDevice }) => {
   await capture(page, 'audit-trail-no-match');
 });
 
-test('audit entries and a record history', async ({ demoAccount, openDevice }) => {
+test('audit entries and a record history', async ({ backend, demoAccount, openDevice }) => {
+  await backdateArrivals(backend);
   const { page } = await openDevice({ account: demoAccount });
   await openAuditTrail(page);
   const entries = [
@@ -139,4 +149,16 @@ test('verification', async ({ backend, demoAccount, openDevice }) => {
   await getButton(page, /^Verify audit trail/).tap();
   await page.getByRole('dialog', { name: 'A problem was found' }).waitFor();
   await capture(page, 'audit-verify-invalid');
+});
+
+test('audit trail after losing the admin role', async ({ demoAccount, openDevice }) => {
+  const { page } = await openDevice({ account: demoAccount });
+  await openAuditTrail(page);
+
+  await callApi(demoAccount.authors.priya, 'PATCH', `/members/${demoAccount.user.id}`, {
+    role: 'user',
+  });
+
+  await getText(page, 'For admins only').waitFor();
+  await capture(page, 'audit-trail-admins-only');
 });

@@ -38,6 +38,7 @@ test('sync with pending, failed and lost changes', async ({ demoAccount, openDev
   await openSync(page);
   await goOnline();
   await getButton(page, 'Use mine').waitFor();
+  await page.getByRole('status').waitFor({ state: 'hidden' });
   await capture(page, 'sync-failed');
   await getButton(page, 'Discard').first().tap();
   await capture(page, 'sync-discard');
@@ -71,6 +72,7 @@ test('sync after the history was replaced', async ({ backend, demoAccount, openD
   await getButton(page, 'Sync now').waitFor();
 
   await restoreHistory();
+  await getButton(page, 'Sync now').tap();
   await getText(page, 'History was replaced').waitFor();
   await capture(page, 'sync-history-changed');
   await getButton(page, 'Show values').tap();

@@ -3,8 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { getRecordLabel } from '../../entities';
 import { getFieldLabel } from '../../entities/labels';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
+import { getFailureReason } from '../../services/audit/describeFailure';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { Notice } from '../Notice';
+
+function getErrorTitle(entityType, error, t) {
+  if (error.blockingRecord) return getFailureReason(error, t);
+  const label = getFieldLabel(entityType, error.fieldName, t);
+  return t('common.labelWithValue', { label, value: getErrorMessage(error, t) });
+}
 
 /**
  * Says why old values cannot be saved, and opens the record in which to remove the cause.
@@ -15,16 +22,12 @@ import { Notice } from '../Notice';
 export function RestoreErrorNotice({ draft, error }) {
   const { t } = useTranslation();
   const { openEditor } = useRecordNavigation();
-  const { code, fieldName, blockingRecord } = error;
+  const { code, blockingRecord } = error;
 
   return (
     <Notice
       tone="error"
-      title={t('common.labelWithValue', {
-        label: getFieldLabel(draft.entityType, fieldName, t),
-        value:
-          code === 'reference_not_found' ? t('audit.events.deleted') : getErrorMessage(error, t),
-      })}
+      title={getErrorTitle(draft.entityType, error, t)}
       message={
         blockingRecord
           ? t(`audit.restore.blockers.${code}`, { name: getRecordLabel(blockingRecord) })

@@ -1,3 +1,5 @@
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+
 import { SOURCE_APP } from '../../sync/outbox';
 import {
   describeValue,
@@ -13,7 +15,12 @@ import {
   isSuperseded,
 } from './entryValues';
 
-const LATE_ARRIVAL_MS = 10 * 60 * 1000;
+/** A delay is told in the first unit whose minimum it reaches. A shorter one is not mentioned. */
+const DELAY_UNITS = [
+  { name: 'days', durationMs: millisecondsInDay, minimumCount: 2 },
+  { name: 'hours', durationMs: millisecondsInHour, minimumCount: 2 },
+  { name: 'minutes', durationMs: millisecondsInMinute, minimumCount: 10 },
+];
 
 /** @typedef {import('../auditEntries').TrailEntry} TrailEntry */
 /** @typedef {import('./describeValue').DescribedValue} DescribedValue */
@@ -42,7 +49,7 @@ const LATE_ARRIVAL_MS = 10 * 60 * 1000;
  * @property {'synced' | 'pending' | 'failed'} status
  * @property {string | null} flagText Set for a flagged entry.
  * @property {boolean} hasConflicts
- * @property {boolean} isLate Whether the entry reached the server long after it was made.
+ * @property {string | null} delayText Set when the entry reached the server long after it was made.
  */
 
 function listFieldNames(entry, oldValues) {
@@ -95,6 +102,15 @@ export function describeFields(entry, context) {
   });
 }
 
+function describeDelay({ at, receivedAt }, t) {
+  const delayMs = Date.parse(receivedAt ?? at) - Date.parse(at);
+  const unit = DELAY_UNITS.find(
+    ({ durationMs, minimumCount }) => delayMs >= durationMs * minimumCount,
+  );
+  if (!unit) return null;
+  return t(`audit.lateArrival.${unit.name}`, { count: Math.round(delayMs / unit.durationMs) });
+}
+
 /**
  * @param {Pick<TrailEntry, 'entityType' | 'entityId' | 'recordLabels'>} entry
  * @param {TextContext['t']} t
@@ -133,8 +149,6 @@ export function describeEntry(entry, context) {
     status: getEntryStatus(entry),
     flagText: entry.flagged ? t('audit.flagged', { app: entry.sourceApp }) : null,
     hasConflicts: Object.keys(entry.conflicts).length > 0,
-    isLate:
-      entry.receivedAt !== null &&
-      Date.parse(entry.receivedAt) - Date.parse(entry.at) >= LATE_ARRIVAL_MS,
+    delayText: describeDelay(entry, t),
   };
 }

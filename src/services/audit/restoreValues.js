@@ -1,6 +1,6 @@
 import { getEntityDefinition, getFieldDefinition, getRecordLabel } from '../../entities';
 import { getRecord } from '../queryRecords';
-import { diffValues } from '../recordValues';
+import { diffValues, getFilledValues } from '../recordValues';
 import { validateRecord } from '../saveRecord';
 import { findBlockingRecord } from './blockingRecords';
 import { describeFields } from './describeEntry';
@@ -75,6 +75,16 @@ export function getLostEditDraft(client, { entry, fieldNames }) {
   return values.deleted ? null : createDraft(client, entry, values);
 }
 
+/** A record that only comes back is previewed like a new one, with all of its values. */
+function createPreviewPatch(record, restoredRecord) {
+  const { entityType } = record;
+  const patch = diffValues(entityType, { ...record, deleted: false }, restoredRecord);
+  if (record.deleted && Object.keys(patch.newValues).length === 0) {
+    return { action: 'create', oldValues: {}, newValues: getFilledValues(entityType, record) };
+  }
+  return { action: 'update', ...patch };
+}
+
 function getCurrentLabels(client, entityType, { oldValues, newValues }) {
   const labels = {};
   for (const [fieldName, id] of [...Object.entries(oldValues), ...Object.entries(newValues)]) {
@@ -105,11 +115,11 @@ export function previewRestore(client, draft, context) {
   const record = getRecord(client, entityType, draft.id);
   if (!record) return null;
   const restoredRecord = { ...record, ...draft.values };
-  const patch = diffValues(entityType, record, restoredRecord);
+  const patch = createPreviewPatch(record, restoredRecord);
   const recordLabels = getCurrentLabels(client, entityType, patch);
   return {
     fields: describeFields(
-      { entityType, action: 'update', ...patch, conflicts: {}, recordLabels, unitValues: record },
+      { entityType, ...patch, conflicts: {}, recordLabels, unitValues: record },
       context,
     ),
     record,

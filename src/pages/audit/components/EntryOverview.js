@@ -36,7 +36,7 @@ function Fact({ label, value, note }) {
  * @param {import('../../../services/audit/describeEntry').DescribedEntry} props.description
  */
 export function EntryOverview({ entry, description }) {
-  const { title, code, typeName, event, eventLabel, userName, appName, isLate } = description;
+  const { title, code, typeName, event, eventLabel, userName, appName, delayText } = description;
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatInstant } = useFormatters();
@@ -58,11 +58,11 @@ export function EntryOverview({ entry, description }) {
           label={t('audit.entry.when')}
           value={formatInstant(entry.at, 'dateTimeWithSeconds')}
         />
-        {isLate && (
+        {delayText && (
           <Fact
             label={t('audit.entry.received')}
             value={formatInstant(entry.receivedAt, 'dateTimeWithSeconds')}
-            note={t('audit.entry.lateNote')}
+            note={delayText}
           />
         )}
         <Fact label={t('audit.entry.app')} value={appName} />

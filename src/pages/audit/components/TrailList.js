@@ -20,7 +20,7 @@ export function TrailList({ trail, selectionState: { filter, isHistoryWindow, up
   const listRef = useRef(null);
 
   useEffect(() => {
-    listRef.current.getScrollResponder().scrollTo({ y: 0, animated: false });
+    listRef.current.getScrollResponder()?.scrollTo({ y: 0, animated: false });
   }, [feed]);
 
   return (

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
@@ -39,16 +39,14 @@ export function VerifyChecks({ result }) {
           accessible
           leading={<IconCircle icon={CHECK_ICONS[check]} tone="neutral" />}
           title={t(`audit.verify.checks.${check}.title`)}
-          subtitle={t(`audit.verify.checks.${check}.description`)}
+          subtitle={t(`audit.verify.checks.${check}.${state}`)}
           numberOfLines={4}
           trailing={
-            <View role="img" aria-label={t(`audit.verify.states.${state}`)}>
-              {state === 'running' ? (
-                <ActivityIndicator aria-hidden color={colors.primary} />
-              ) : (
-                <Icon {...STATE_ICONS[state]} size={24} />
-              )}
-            </View>
+            state === 'running' ? (
+              <ActivityIndicator aria-hidden color={colors.primary} />
+            ) : (
+              <Icon {...STATE_ICONS[state]} size={24} />
+            )
           }
         />
       ))}
