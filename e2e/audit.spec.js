@@ -1,8 +1,7 @@
-import { expect, pullWorkspace, pushChanges, test } from './support';
+import { expect, getButton, pullWorkspace, pushChanges, test } from './support';
 import {
-  addCustomer,
+  addCustomerWithCode,
   editCustomer,
-  getButton,
   getText,
   openAuditTrail,
   openList,
@@ -36,7 +35,7 @@ test('acceptance 1: a new customer is listed, and audited with its values, user 
 }) => {
   const { page } = await openDevice({ account });
 
-  await addCustomer(page, 'C001', 'Northwind Bakery');
+  await addCustomerWithCode(page, 'C001', 'Northwind Bakery');
 
   await expect(getButton(page, /^Northwind Bakery/)).toHaveCount(1);
   await openAuditTrail(page);

@@ -1,10 +1,16 @@
-import { addMember, expect, pullWorkspace, pushChanges, test } from './support';
 import {
-  addCustomer,
+  addMember,
+  expect,
+  getButton,
+  getField,
+  pullWorkspace,
+  pushChanges,
+  test,
+} from './support';
+import {
+  addCustomerWithCode,
   addHoliday,
   editCustomer,
-  getButton,
-  getInput,
   getText,
   openCustomerEditor,
   openList,
@@ -56,8 +62,8 @@ test('a code that another device took first is fixed from the Sync screen', asyn
   const { page, goOffline, goOnline } = await openDevice({ account });
   const otherDevice = await openDevice({ account });
   await goOffline();
-  await addCustomer(page, 'C248', 'Tidewater Yoga');
-  await addCustomer(otherDevice.page, 'C248', 'Saltmarsh Pottery');
+  await addCustomerWithCode(page, 'C248', 'Tidewater Yoga');
+  await addCustomerWithCode(otherDevice.page, 'C248', 'Saltmarsh Pottery');
   await expect.poll(() => pullCustomers(account)).toHaveLength(1);
   await openSync(page);
   await goOnline();
@@ -113,7 +119,7 @@ test('an open editor keeps a change that another device makes to another field',
   const [{ entityId }] = await pushChanges(account, [NORTHWIND]);
   const { page } = await openDevice({ account });
   await openCustomerEditor(page, 'Northwind Bakery');
-  await getInput(page, 'Phone').fill('(207) 555-0142');
+  await getField(page, 'Phone').fill('(207) 555-0142');
 
   const pullResponse = page.waitForResponse(/\/sync\/pull/);
   await pushChanges(account, [{ ...CITY_UPDATE, entityId }]);

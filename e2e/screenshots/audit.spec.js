@@ -1,5 +1,5 @@
-import { callApi, capture, expect, pushChanges, signIn, test } from '../support';
-import { getButton, getText, openAuditTrail, pickDate } from '../support/auditSteps';
+import { callApi, capture, expect, getButton, pushChanges, signIn, test } from '../support';
+import { getText, openAuditTrail, pickDate } from '../support/auditSteps';
 import { rewriteDatabase } from '../support/serverDatabase';
 
 /** The demo pushes a year of history at once, so each entry would otherwise have arrived today. */

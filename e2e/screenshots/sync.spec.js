@@ -1,9 +1,8 @@
-import { capture, getDemoId, pushChanges, test } from '../support';
+import { capture, getButton, getDemoId, pushChanges, test } from '../support';
 import {
-  addCustomer,
+  addCustomerWithCode,
   addHoliday,
   editCustomer,
-  getButton,
   getText,
   openAuditTrail,
   openSync,
@@ -27,8 +26,8 @@ test('sync with pending, failed and lost changes', async ({ demoAccount, openDev
   await getText(page, 'You’re offline').waitFor();
   await capture(page, 'sync-offline');
 
-  await addCustomer(page, 'C900', 'Tidewater Yoga');
-  await addCustomer(page, 'C901', 'Quarry Road Garage');
+  await addCustomerWithCode(page, 'C900', 'Tidewater Yoga');
+  await addCustomerWithCode(page, 'C901', 'Quarry Road Garage');
   await editCustomer(page, 'Northwind Bakery', { City: 'Wells' });
   await pushChanges(demoAccount.authors.marcus, [
     { entityType: 'customer', newValues: { code: 'C900', name: 'Saltmarsh Pottery' } },

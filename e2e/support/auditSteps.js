@@ -1,9 +1,8 @@
 // The steps that the audit trail and sync specs share.
+import { openCustomer } from './fileSteps';
+import { getButton, getField } from './locators';
 
 /** @typedef {import('@playwright/test').Page} Page */
-
-export const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
-export const getInput = (page, name) => page.getByRole('textbox', { name, exact: true });
 
 /** Screens below the current one stay in the page, hidden. */
 export const getText = (page, text) => page.getByText(text).filter({ visible: true });
@@ -46,21 +45,21 @@ export async function openList(page, title) {
 }
 
 export async function openCustomerEditor(page, name) {
-  await openList(page, 'Customers');
-  await page.getByRole('searchbox').fill(name);
-  await getButton(page, new RegExp(`^${name}`)).tap();
+  await returnHome(page);
+  await openCustomer(page, name);
+  await getButton(page, 'Edit').tap();
 }
 
 /** Fills the open editor's inputs, by label, and saves. */
 export async function saveEditor(page, valuesByLabel) {
   for (const [label, value] of Object.entries(valuesByLabel)) {
-    await getInput(page, label).fill(value);
+    await getField(page, label).fill(value);
   }
   await getButton(page, 'Save').tap();
   await getButton(page, 'Save').waitFor({ state: 'hidden' });
 }
 
-export async function addCustomer(page, code, name) {
+export async function addCustomerWithCode(page, code, name) {
   await openList(page, 'Customers');
   await getButton(page, 'Add customer').first().tap();
   await saveEditor(page, { 'Code (required)': code, 'Name (required)': name });

@@ -17,7 +17,7 @@ import {
 import { getEditorRoute, getRecordRoute } from '../../navigation/recordRoutes';
 import { getEntryKey } from '../../services/auditEntries';
 import { deleteRecord } from '../../services/deleteRecord';
-import { discardChange } from '../../services/failedChanges';
+import { discardChanges } from '../../services/failedChanges';
 import { getRecord, getSettings } from '../../services/queryRecords';
 
 const CITY_UPDATE = { oldValues: { city: 'Leeds' }, newValues: { city: 'York' } };
@@ -120,7 +120,7 @@ test('a change that is discarded while it is open says that it is gone', async (
   const change = await rejectLastChange(client);
   await renderNewestEntry();
 
-  await act(() => discardChange(client, change));
+  await act(() => discardChanges(client, [change]));
 
   expect(await screen.findByText('This entry isn’t here')).toBeOnTheScreen();
 });

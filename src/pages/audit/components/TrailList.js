@@ -15,7 +15,7 @@ import { TrailPlaceholder } from './TrailPlaceholder';
  * @param {import('../hooks/useAuditSelection').AuditSelectionState} props.selectionState
  */
 export function TrailList({ trail, selectionState: { filter, isHistoryWindow, updateSelection } }) {
-  const { entries, feed } = trail;
+  const { entries, status, feed } = trail;
   const styles = useAuditStyles();
   const listRef = useRef(null);
 
@@ -45,7 +45,9 @@ export function TrailList({ trail, selectionState: { filter, isHistoryWindow, up
           <TrailPlaceholder trail={trail} onClear={() => updateSelection(UNFILTERED_SELECTION)} />
         </View>
       }
-      ListFooterComponent={entries.length > 0 ? <TrailFooter trail={trail} /> : null}
+      ListFooterComponent={
+        entries.length > 0 || status === 'loading' ? <TrailFooter trail={trail} /> : null
+      }
     />
   );
 }
