@@ -28,6 +28,10 @@ export function pressButton(name, container = screen) {
   return pressElement(container.getByRole('button', { name }));
 }
 
+export function pressRadio(name) {
+  return pressElement(screen.getByRole('radio', { name }));
+}
+
 export function getSheet(title) {
   return within(screen.getAllByLabelText(title).find((element) => element.props.role === 'dialog'));
 }
@@ -40,7 +44,7 @@ export async function typeText(label, text) {
 /** Opens the field or filter `buttonName`, and selects `optionName` in its sheet. */
 export async function chooseOption(buttonName, optionName) {
   await pressButton(buttonName);
-  await pressElement(screen.getByRole('radio', { name: optionName }));
+  await pressRadio(optionName);
 }
 
 export async function pickDate(client, buttonName, date) {

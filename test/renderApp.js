@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { render } from '@testing-library/react-native';
 
 import { AppProviders } from '../src/AppProviders';
 import { SessionGate } from '../src/navigation/SessionGate';
@@ -11,6 +11,7 @@ import {
   signInTestUser,
 } from './createTestSessionClient';
 import { createFakeAdapters, INITIAL_TIME } from './fakes/createFakeAdapters';
+import { flushUpdates } from './recordScreens';
 
 /** Answers a pull of Harbor & Pine or Alder Street Dental with an empty last page. */
 export function respondToPull({ headers }) {
@@ -27,14 +28,6 @@ export function respondToPull({ headers }) {
       workspace,
     },
   };
-}
-
-/** Lets pending requests, storage calls and query notifications finish. */
-export function flushUpdates() {
-  return act(async () => {
-    await new Promise((resolve) => setTimeout(resolve));
-    await new Promise((resolve) => setTimeout(resolve));
-  });
 }
 
 /**
@@ -61,21 +54,6 @@ export async function createSignedInAdapters(signInOverrides, prepare) {
   await prepare?.(session.store.getState().workspaceClient);
   await closeOpenWorkspace(session);
   return session.adapters;
-}
-
-export async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await flushUpdates();
-}
-
-export async function pressRadio(name) {
-  fireEvent.press(screen.getByRole('radio', { name }));
-  await flushUpdates();
-}
-
-export async function fillField(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await flushUpdates();
 }
 
 /** Returns the body of each request to `route`, such as `'POST /workspaces'`. */

@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import { notifyManager } from '@tanstack/react-query';
 import { act } from '@testing-library/react-native';
 import { VirtualizedList } from 'react-native';
 
@@ -26,3 +27,6 @@ const { setState } = VirtualizedList.prototype;
 VirtualizedList.prototype.setState = function setStateInAct(...parameters) {
   act(() => setState.apply(this, parameters));
 };
+
+// By default a query notifies its components from a timer, which fires after `act` has returned.
+notifyManager.setScheduler((callback) => Promise.resolve().then(callback));

@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { HARBOR } from '../../../test/createTestSessionClient';
 import { createCustomer, updateRecord } from '../../../test/createTestWorkspace';
 import { createErrorResponse } from '../../../test/fakes/createFakeHttp';
-import { createSignedInAdapters, pressButton, renderApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/recordScreens';
+import { createSignedInAdapters, renderApp } from '../../../test/renderApp';
 import { createPdfDocument } from '../../services/files/createPdfDocument';
 
 async function renderAccessLost({ errorCode = 'member_removed', prepare } = {}) {

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { createSignInResponse, DANA } from '../../../test/createTestSessionClient';
 import { createErrorResponse } from '../../../test/fakes/createFakeHttp';
-import { fillField, getRequestBodies, pressButton, renderApp } from '../../../test/renderApp';
+import { pressButton, typeText } from '../../../test/recordScreens';
+import { getRequestBodies, renderApp } from '../../../test/renderApp';
 
 const VERIFY_ROUTE = 'POST /auth/magic/verify';
 
@@ -12,7 +13,7 @@ async function requestPasswordReset(handlers) {
     [VERIFY_ROUTE]: () => createSignInResponse(),
     ...handlers,
   });
-  await fillField('E-mail', DANA.email);
+  await typeText('E-mail', DANA.email);
   await pressButton('Forgot password?');
   await pressButton('Send link and code');
   return app;
@@ -22,7 +23,7 @@ describe('the code', () => {
   test('is verified as soon as a paste completes it', async () => {
     const { http } = await requestPasswordReset();
 
-    await fillField('Sign-in code', ' 042 917 ');
+    await typeText('Sign-in code', ' 042 917 ');
 
     expect(getRequestBodies(http, VERIFY_ROUTE)).toMatchObject([{ code: '042917' }]);
   });
@@ -30,7 +31,7 @@ describe('the code', () => {
   test('is not sent while incomplete', async () => {
     const { http } = await requestPasswordReset();
 
-    await fillField('Sign-in code', '0429');
+    await typeText('Sign-in code', '0429');
     await pressButton('Continue');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Enter all 6 digits');
@@ -40,7 +41,7 @@ describe('the code', () => {
   test('shows an inline error when wrong', async () => {
     await requestPasswordReset({ [VERIFY_ROUTE]: () => createErrorResponse(401, 'invalid_token') });
 
-    await fillField('Sign-in code', '042917');
+    await typeText('Sign-in code', '042917');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/wrong or has expired/);
   });
@@ -67,8 +68,8 @@ describe('sending again', () => {
 describe('the new password', () => {
   async function submitPassword(password, response) {
     await requestPasswordReset({ 'POST /auth/password': () => response });
-    await fillField('Sign-in code', '042917');
-    await fillField('New password', password);
+    await typeText('Sign-in code', '042917');
+    await typeText('New password', password);
     await pressButton('Save password');
   }
 
@@ -92,7 +93,7 @@ describe('the new password', () => {
 
   test('can be skipped', async () => {
     await requestPasswordReset();
-    await fillField('Sign-in code', '042917');
+    await typeText('Sign-in code', '042917');
 
     await pressButton('Not now');
 

@@ -2,12 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { ALDER, HARBOR } from '../../../test/createTestSessionClient';
 import { createErrorResponse } from '../../../test/fakes/createFakeHttp';
-import {
-  createSignedInAdapters,
-  pressButton,
-  renderApp,
-  respondToPull,
-} from '../../../test/renderApp';
+import { pressButton } from '../../../test/recordScreens';
+import { createSignedInAdapters, renderApp, respondToPull } from '../../../test/renderApp';
 
 const PULL_ROUTE = 'GET /sync/pull';
 

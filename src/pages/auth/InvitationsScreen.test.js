@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { ALDER, ALDER_INVITATION, DANA } from '../../../test/createTestSessionClient';
 import { createErrorResponse } from '../../../test/fakes/createFakeHttp';
-import { createSignedInAdapters, fillField, pressButton, renderApp } from '../../../test/renderApp';
+import { pressButton, typeText } from '../../../test/recordScreens';
+import { createSignedInAdapters, renderApp } from '../../../test/renderApp';
 
 const INVITED_ACCOUNT = { user: DANA, workspaces: [], invitations: [ALDER_INVITATION] };
 
@@ -12,7 +13,7 @@ async function acceptInvitation(response) {
     await createSignedInAdapters(INVITED_ACCOUNT),
   );
   await pressButton('Accept');
-  await fillField('Your name', 'Dana W.');
+  await typeText('Your name', 'Dana W.');
   await pressButton('Join workspace');
 }
 

@@ -4,20 +4,14 @@ import { createSignInResponse, DANA } from '../../../test/createTestSessionClien
 import { createCustomer } from '../../../test/createTestWorkspace';
 import { createFakeAdapters } from '../../../test/fakes/createFakeAdapters';
 import { createErrorResponse } from '../../../test/fakes/createFakeHttp';
-import {
-  createSignedInAdapters,
-  fillField,
-  flushUpdates,
-  getRequestBodies,
-  pressButton,
-  renderApp,
-} from '../../../test/renderApp';
+import { flushUpdates, pressButton, typeText } from '../../../test/recordScreens';
+import { createSignedInAdapters, getRequestBodies, renderApp } from '../../../test/renderApp';
 
 const LINK = 'registra://sign-in?token=link-token';
 
 async function submitCredentials(email = DANA.email) {
-  await fillField('E-mail', email);
-  await fillField('Password', 'correct horse');
+  await typeText('E-mail', email);
+  await typeText('Password', 'correct horse');
   await pressButton('Sign in');
 }
 
@@ -127,7 +121,7 @@ describe('the server address', () => {
     await renderApp({ 'GET /health': () => ({ data: {} }) });
     await pressButton(/^Server:/);
 
-    await fillField('Server address', 'Registra.HarborPine.example/');
+    await typeText('Server address', 'Registra.HarborPine.example/');
     await pressButton('Use this server');
 
     expect(screen.getByText('Server: registra.harborpine.example')).toBeOnTheScreen();
@@ -140,7 +134,7 @@ describe('the server address', () => {
     await renderApp();
     await pressButton(/^Server:/);
 
-    await fillField('Server address', address);
+    await typeText('Server address', address);
     await pressButton('Use this server');
 
     expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);

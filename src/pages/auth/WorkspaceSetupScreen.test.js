@@ -3,14 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { HARBOR } from '../../../test/createTestSessionClient';
 import { DEVICE_LOCALES } from '../../../test/fakes/createFakeAdapters';
 import { createErrorResponse } from '../../../test/fakes/createFakeHttp';
-import {
-  createSignedInAdapters,
-  fillField,
-  getRequestBodies,
-  pressButton,
-  pressRadio,
-  renderApp,
-} from '../../../test/renderApp';
+import { pressButton, pressRadio, typeText } from '../../../test/recordScreens';
+import { createSignedInAdapters, getRequestBodies, renderApp } from '../../../test/renderApp';
 
 const CREATE_ROUTE = 'POST /workspaces';
 
@@ -18,8 +12,8 @@ async function renderFilledForm({ deviceLocale, response = { data: HARBOR } } = 
   const adapters = await createSignedInAdapters({ workspaces: [] });
   adapters.locale.setDeviceLocale(deviceLocale);
   const app = await renderApp({ [CREATE_ROUTE]: () => response }, adapters);
-  await fillField('Company name', ' Harbor & Pine ');
-  await fillField('Your name', 'Dana Whitfield');
+  await typeText('Company name', ' Harbor & Pine ');
+  await typeText('Your name', 'Dana Whitfield');
   return app;
 }
 
@@ -61,7 +55,7 @@ test('a double tap creates one workspace', async () => {
 test('a blank name is refused', async () => {
   await renderFilledForm();
 
-  await fillField('Company name', '   ');
+  await typeText('Company name', '   ');
   await pressButton('Create workspace');
 
   expect(screen.getByRole('alert')).toHaveTextContent('Required');
@@ -79,7 +73,7 @@ test('a chosen currency is sent', async () => {
   const { http } = await renderFilledForm({ deviceLocale: { currencyCode: null } });
 
   await pressButton(/^Currency/);
-  await fillField('Search currencies', 'swiss');
+  await typeText('Search currencies', 'swiss');
   await pressRadio(/^CHF/);
   await pressButton('Create workspace');
 

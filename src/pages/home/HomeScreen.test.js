@@ -5,7 +5,7 @@ import {
   createRecord,
   createTestWorkspace,
 } from '../../../test/createTestWorkspace';
-import { fillField, pressButton } from '../../../test/renderApp';
+import { pressButton, typeText } from '../../../test/recordScreens';
 import { renderScreen } from '../../../test/renderScreen';
 import { receiveRecords, rejectLastChange } from '../../../test/serverResponses';
 
@@ -107,7 +107,7 @@ describe('search', () => {
     );
     await createRecord(client, 'activity', { code: 'A1', name: 'Úklid kanceláří' });
     const result = renderScreen('Home', { client });
-    await fillField('Search everything', query);
+    await typeText('Search everything', query);
     return result;
   }
 

@@ -4,13 +4,8 @@ import { ALDER, DANA, HARBOR } from '../../../test/createTestSessionClient';
 import { createCustomer } from '../../../test/createTestWorkspace';
 import { INITIAL_TIME } from '../../../test/fakes/createFakeAdapters';
 import { createErrorResponse } from '../../../test/fakes/createFakeHttp';
-import {
-  createSignedInAdapters,
-  fillField,
-  getRequestBodies,
-  pressButton,
-  renderApp,
-} from '../../../test/renderApp';
+import { pressButton, typeText } from '../../../test/recordScreens';
+import { createSignedInAdapters, getRequestBodies, renderApp } from '../../../test/renderApp';
 
 const TIMES = { createdAt: INITIAL_TIME, lastUsedAt: INITIAL_TIME };
 const SESSIONS = [
@@ -35,7 +30,7 @@ describe('profile', () => {
     const { http } = await renderAccount({ handlers: { [route]: respondWithNoContent } });
 
     await pressButton(/^Your name/);
-    await fillField('Your name', 'Dana Hart');
+    await typeText('Your name', 'Dana Hart');
     await pressButton('Save');
 
     expect(getRequestBodies(http, route)).toEqual([{ displayName: 'Dana Hart' }]);
@@ -47,8 +42,8 @@ describe('profile', () => {
     });
 
     await pressButton(/^Password/);
-    await fillField('Current password', 'wrong password');
-    await fillField('New password', 'kiln river ochre');
+    await typeText('Current password', 'wrong password');
+    await typeText('New password', 'kiln river ochre');
     await pressButton('Save password');
 
     expect(screen.getByRole('alert')).toHaveTextContent('The current password is wrong');
@@ -61,7 +56,7 @@ describe('profile', () => {
     });
 
     await pressButton(/^Password/);
-    await fillField('New password', 'kiln river ochre');
+    await typeText('New password', 'kiln river ochre');
     await pressButton('Save password');
 
     expect(screen.getByText('Password saved')).toBeOnTheScreen();

@@ -3,13 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createTestWorkspace } from '../../../test/createTestWorkspace';
 import { createFakeAdapters, INITIAL_TIME } from '../../../test/fakes/createFakeAdapters';
 import { createErrorResponse } from '../../../test/fakes/createFakeHttp';
-import {
-  fillField,
-  flushUpdates,
-  getRequestBodies,
-  pressButton,
-  pressRadio,
-} from '../../../test/renderApp';
+import { flushUpdates, pressButton, pressRadio, typeText } from '../../../test/recordScreens';
+import { getRequestBodies } from '../../../test/renderApp';
 import { renderScreen } from '../../../test/renderScreen';
 
 const INVOICING = {
@@ -36,7 +31,7 @@ async function renderConnectedApps(handlers) {
 
 async function openFilledForm() {
   await pressButton('Connect an app');
-  await fillField('App name', 'webshop');
+  await typeText('App name', 'webshop');
 }
 
 test.each([

@@ -3,13 +3,8 @@ import { act, screen } from '@testing-library/react-native';
 import { createTestWorkspace } from '../../../test/createTestWorkspace';
 import { INITIAL_TIME } from '../../../test/fakes/createFakeAdapters';
 import { createErrorResponse } from '../../../test/fakes/createFakeHttp';
-import {
-  fillField,
-  flushUpdates,
-  getRequestBodies,
-  pressButton,
-  pressRadio,
-} from '../../../test/renderApp';
+import { flushUpdates, pressButton, pressRadio, typeText } from '../../../test/recordScreens';
+import { getRequestBodies } from '../../../test/renderApp';
 import { renderScreen } from '../../../test/renderScreen';
 
 const MARCUS = {
@@ -80,7 +75,7 @@ describe('invitations', () => {
     const { http } = await renderTeam({ 'POST /invitations': ({ body }) => ({ data: body }) });
 
     await pressButton('Invite a colleague');
-    await fillField('E-mail', 'sam@harborpine.example');
+    await typeText('E-mail', 'sam@harborpine.example');
     await pressRadio(/^Admin/);
     await pressButton('Send invitation');
 
@@ -96,7 +91,7 @@ describe('invitations', () => {
     await renderTeam({ 'POST /invitations': () => createErrorResponse(status, code) });
 
     await pressButton('Invite a colleague');
-    await fillField('E-mail', MARCUS.email);
+    await typeText('E-mail', MARCUS.email);
     await pressButton('Send invitation');
 
     expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
