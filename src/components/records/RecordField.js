@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -5,7 +6,7 @@ import { View } from 'react-native';
 import { getFieldDefinition } from '../../entities';
 import { getFieldLabel } from '../../entities/labels';
 import { isFieldRequired } from '../../entities/validateFields';
-import { useWorkspaceClient } from '../../hooks/useWorkspaceClient';
+import { useRecordsQuery } from '../../hooks/useRecords';
 import { suggestCode } from '../../services/suggestValues';
 import { DateTimeField } from './fields/DateTimeField';
 import { EnumField } from './fields/EnumField';
@@ -31,7 +32,6 @@ const COMPONENTS_BY_KIND = {
 export function RecordField({ form, name, style, ...fieldProps }) {
   const { control, entityType, fieldNavigation } = form;
   const { t } = useTranslation();
-  const client = useWorkspaceClient();
   const {
     field: { value },
     fieldState: { error },
@@ -40,7 +40,13 @@ export function RecordField({ form, name, style, ...fieldProps }) {
   const FieldComponent = COMPONENTS_BY_KIND[field.kind] ?? TypedField;
   const label = getFieldLabel(entityType, name, t);
   const changeValue = (newValue) => form.setFieldValue(name, newValue);
-  const freeCode = error?.type === 'code_in_use' ? suggestCode(client, entityType) : null;
+  const isCodeInUse = error?.type === 'code_in_use';
+  const freeCode = useRecordsQuery(
+    useCallback(
+      (client) => (isCodeInUse ? suggestCode(client, entityType) : null),
+      [entityType, isCodeInUse],
+    ),
+  );
 
   return (
     <View

@@ -139,6 +139,17 @@ describe('the editor', () => {
     expect(navigation.getCurrentRoute().name).toBe('Previous');
   });
 
+  test('also closes the page of the customer that it deletes', async () => {
+    await createCustomer(client);
+    const { navigation } = renderList(client, 'customer');
+    await pressButton(/Northwind/);
+    await pressButton('Edit');
+
+    await pressButton('Delete');
+
+    expect(navigation.getCurrentRoute().name).toBe('RecordList');
+  });
+
   test('reactivates an inactive record', async () => {
     const customer = await createCustomer(client, { active: false });
     await renderEditor(client, customer);

@@ -149,6 +149,15 @@ describe('references', () => {
     expect(listRecords(client, 'customer')).toMatchObject([{ categoryId: null }]);
   });
 
+  test('an empty color names the category’s color that the row shows', async () => {
+    const azure = await createRecord(client, 'color', { name: 'Azure', hex: '#1792FE' });
+    await updateRecord(client, retail, { colorId: azure.id });
+
+    await renderEditor(client, NEW_CUSTOMER);
+
+    expect(screen.getByText('Shown as Azure, the category’s color')).toBeOnTheScreen();
+  });
+
   test('an inactive value stays visible on a record that has it', async () => {
     const customer = await createCustomer(client, { categoryId: retail.id });
     await updateRecord(client, retail, { active: false });

@@ -24,7 +24,7 @@ test.each([
     '2% within 10 days, due in 30',
     { daysDue: 30, discountPercent: 2, discountDays: 10 },
   ],
-  ['paymentTerm', 'Due on receipt', { daysDue: 0 }],
+  ['paymentTerm', 'Due immediately', { daysDue: 0 }],
   [
     'raise',
     '+25% · Evening · 18:00–22:00',

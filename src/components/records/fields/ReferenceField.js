@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { getRecordLabel } from '../../../entities';
 import { useDraftRecord } from '../../../hooks/useRecordForm';
 import { useRecord, useSettings } from '../../../hooks/useRecords';
+import { useWorkspaceClient } from '../../../hooks/useWorkspaceClient';
+import { getRecordColor } from '../../../services/recordColor';
 import { ColorDot } from '../../ColorDot';
 import { SelectField } from '../../SelectField';
 import { ReferencePicker } from '../ReferencePicker';
@@ -21,6 +23,9 @@ export function ReferenceField({ form, field, value, onChange, ...fieldProps }) 
   const record = useRecord(field.target, value);
   const defaultId = useSettings()?.[field.defaultSetting];
   const draftRecord = useDraftRecord(form);
+  const client = useWorkspaceClient();
+  const categoryColor =
+    field.target === 'color' && !value ? getRecordColor(client, draftRecord) : undefined;
 
   return (
     <>
@@ -28,6 +33,7 @@ export function ReferenceField({ form, field, value, onChange, ...fieldProps }) 
         {...fieldProps}
         value={record && getRecordLabel(record)}
         note={record && getNote(record, !form.record && value === defaultId, t)}
+        hint={categoryColor && t('records.editor.categoryColor', { name: categoryColor.name })}
         leading={record?.hex && <ColorDot hex={record.hex} />}
         onPress={() => setIsOpen(true)}
       />
