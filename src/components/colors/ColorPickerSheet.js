@@ -124,5 +124,5 @@ const useStyles = createThemedStyles(({ spacing }) => ({
   subtitle: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   subtitleText: { flexShrink: 1 },
   preview: { marginHorizontal: spacing.xl, marginBottom: spacing.md },
-  button: { marginHorizontal: spacing.xl, marginTop: spacing.md },
+  button: { marginHorizontal: spacing.xl, marginVertical: spacing.sm },
 }));

@@ -25,7 +25,7 @@ async function renderColors() {
 test.each([
   [/^Teal/, /#0F9B8E.*2 uses/],
   [/^Amber/, /#F5B014.*Unused/],
-  [/^Azure/, /Customer default/],
+  [/^Azure/, /Settings.*Customer default/],
   [/^Sand/, /Inactive/],
 ])('the row %s shows %s', async (name, content) => {
   await renderColors();

@@ -119,6 +119,7 @@ test.each([
   const { navigation } = await renderSettings(await createTestWorkspace());
 
   await pressButton(buttonName);
+  await flushUpdates();
 
   expect(navigation.getCurrentRoute().name).toBe(routeName);
 });

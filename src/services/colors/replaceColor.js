@@ -5,14 +5,9 @@ import { MAX_SAVE_BATCH_SIZE, saveDraft, ValidationError } from '../saveRecord';
 import { assertAdmin } from '../settings';
 
 /** @typedef {import('../workspaceClient').WorkspaceClient} WorkspaceClient */
-/** @typedef {{ entityType: string, id: string, fieldNames: string[] }} Referrer */
 
-/**
- * @param {WorkspaceClient} client
- * @param {string} colorId
- * @returns {Referrer[]} One per record, although the settings can refer to a color twice.
- */
-export function listColorReferrers(client, colorId) {
+/** Returns one referrer per record, although the settings can refer to a color twice. */
+function listColorReferrers(client, colorId) {
   const referrersById = new Map();
   const references = findReferences(client, { entityType: 'color', id: colorId });
   for (const { record, fieldName } of references) {
@@ -34,7 +29,7 @@ function moveReferrers(transaction, referrers, { sourceId, targetId }) {
     const values = Object.fromEntries(names.map((name) => [name, targetId]));
     try {
       saveDraft(transaction, { entityType, id, values });
-      counts.movedCount += 1;
+      if (entityType !== 'settings') counts.movedCount += 1;
     } catch (error) {
       if (!(error instanceof ValidationError)) throw error;
       counts.skippedCount += 1;
@@ -52,9 +47,10 @@ function moveReferrers(transaction, referrers, { sourceId, targetId }) {
  * @param {string} options.targetId
  * @param {(progress: { processedCount: number, totalCount: number }) => void} [options.onProgress]
  *   Called before each batch.
- * @returns {Promise<{ movedCount: number, skippedCount: number }>} A record that is invalid for
- *   another reason, such as a rejected code, is skipped. Rejects with the storage's error, or with
- *   an `AdminRequiredError` before any change when the source color is a default.
+ * @returns {Promise<{ movedCount: number, skippedCount: number }>} `movedCount` leaves out the
+ *   settings. A record that is invalid for another reason, such as a rejected code, is skipped.
+ *   Rejects with the storage's error, or with an `AdminRequiredError` before any change when the
+ *   source color is a default.
  */
 export async function replaceColor(client, { sourceId, targetId, onProgress }) {
   const referrers = listColorReferrers(client, sourceId);

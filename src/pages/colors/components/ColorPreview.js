@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Avatar } from '../../../components/Avatar';
@@ -10,6 +10,9 @@ import { useMembership } from '../../../hooks/useSync';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
 import { darkTheme, lightTheme } from '../../../styles/theme';
 import { ThemeContext } from '../../../styles/useTheme';
+
+/** In a narrower window, or with larger text, the chip needs the whole pane. */
+const MIN_WIDTH_WITH_AVATAR = 350;
 
 /**
  * The color as an avatar and a chip in both themes.
@@ -36,6 +39,8 @@ function PreviewPane({ label, name, hex }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { displayName } = useMembership();
+  const { width, fontScale } = useWindowDimensions();
+  const hasAvatar = width / fontScale >= MIN_WIDTH_WITH_AVATAR;
 
   return (
     <View
@@ -48,7 +53,7 @@ function PreviewPane({ label, name, hex }) {
         {label}
       </AppText>
       <View style={styles.samples}>
-        <Avatar name={displayName} tint={hex} size={32} />
+        {hasAvatar && <Avatar name={displayName} tint={hex} size={32} />}
         <ColorChip name={name} hex={hex} />
       </View>
     </View>

@@ -9,6 +9,7 @@ import { Touchable } from '../../../components/Touchable';
 import { useRecordNavigation } from '../../../hooks/useRecordNavigation';
 import { useSettings } from '../../../hooks/useRecords';
 import { findDefaultSettings } from '../../../services/colors/colorDefaults';
+import { formatUsageCount } from '../../../services/colors/colorUsage';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
 
 /** No slop at the top, where a tap is meant for the row. */
@@ -25,7 +26,8 @@ export function ColorRow({ record, accessibilityActions, onAccessibilityAction, 
   const usageCount = useContext(UsageCountsContext).get(record.id);
   const defaultSettings = findDefaultSettings(useSettings(), record.id);
   // A screen reader treats the row as one element, so the link is also one of its actions.
-  const usageActions = usageCount ? [{ name: 'showUses', label: t('colors.showUses') }] : [];
+  const usageActions =
+    usageCount !== undefined ? [{ name: 'showUses', label: t('colors.showUses') }] : [];
 
   return (
     <RecordRow
@@ -65,18 +67,19 @@ export function ColorRow({ record, accessibilityActions, onAccessibilityAction, 
 
 function UsageLink({ count, onPress }) {
   const { t } = useTranslation();
+  const text = formatUsageCount(count, t);
 
-  if (!count) {
+  if (count === undefined) {
     return (
       <AppText variant="bodySmall" color="textSecondary">
-        {t('colors.unused')}
+        {text}
       </AppText>
     );
   }
   return (
     <Touchable role="link" hitSlop={USAGE_HIT_SLOP} onPress={onPress}>
       <AppText variant="bodySmall" weight="medium" color="primary">
-        {t('colors.usageCount', { count })}
+        {text}
       </AppText>
     </Touchable>
   );

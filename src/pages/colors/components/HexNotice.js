@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/Notice';
 import { useRecordNavigation } from '../../../hooks/useRecordNavigation';
 import { useRecords } from '../../../hooks/useRecords';
+import { formatUsageCount } from '../../../services/colors/colorUsage';
 import { findSimilarColor } from '../../../utils/colorComparison';
 import { SwatchPair } from './SwatchPair';
 
@@ -51,7 +52,7 @@ function SimilarColorNotice({ hex, color, usageCount }) {
   const { name } = color;
   const details = [
     color.hex,
-    usageCount ? t('colors.usageCount', { count: usageCount }) : t('colors.unused'),
+    formatUsageCount(usageCount, t),
     !color.active && t('records.tags.inactive'),
   ];
 

@@ -57,7 +57,7 @@ test('an admin moves a default with the color', async () => {
   await openRowMenu(client, /^Azure/);
   await chooseOption('Replace with…', 'Amber');
 
-  await pressButton('Move 1 record');
+  await pressButton('Replace');
 
   expect(getSettings(client).defaultCustomerColorId).toBe(amber.id);
 });

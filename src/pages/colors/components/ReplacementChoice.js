@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -9,12 +8,12 @@ import { ColorChooser } from '../../../components/colors/ColorChooser';
 import { EmptyState } from '../../../components/EmptyState';
 import { Notice } from '../../../components/Notice';
 import { useRecordNavigation } from '../../../hooks/useRecordNavigation';
-import { useRecords, useRecordsQuery, useSettings } from '../../../hooks/useRecords';
+import { useRecords, useSettings } from '../../../hooks/useRecords';
 import { useMembership } from '../../../hooks/useSync';
 import { findDefaultSettings } from '../../../services/colors/colorDefaults';
-import { listColorReferrers } from '../../../services/colors/replaceColor';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
 import { getSaveErrorMessage } from '../../../utils/saveErrorMessage';
+import { useUsageCounts } from '../hooks/useUsageCounts';
 
 /**
  * The first step of "Replace with…", or the reason why it cannot start.
@@ -30,9 +29,7 @@ export function ReplacementChoice({ replacement: { state, selectTarget, moveRefe
   const isDefault = findDefaultSettings(useSettings(), source.id).length > 0;
   const isOffered = (color) => color.active && color.id !== source.id;
   const hasTargets = useRecords('color').some(isOffered);
-  const count = useRecordsQuery(
-    useCallback((client) => listColorReferrers(client, source.id).length, [source.id]),
-  );
+  const count = useUsageCounts().get(source.id);
 
   if (isDefault && !isAdmin) {
     return (
@@ -70,7 +67,11 @@ export function ReplacementChoice({ replacement: { state, selectTarget, moveRefe
           {t(isDefault ? 'colors.replace.defaultConsequence' : 'colors.replace.consequence')}
         </AppText>
         <Button
-          label={t('colors.replace.confirm', { count })}
+          label={
+            count
+              ? t('colors.replace.confirm', { count })
+              : t('colors.replace.confirmWithoutRecords')
+          }
           disabled={!target}
           onPress={moveReferrers}
         />
@@ -81,5 +82,5 @@ export function ReplacementChoice({ replacement: { state, selectTarget, moveRefe
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   hidden: { display: 'none' },
-  footer: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
+  footer: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
 }));

@@ -26,10 +26,14 @@ export function ReplacementResult({ state: { source, target, result }, onDelete,
 
   return (
     <View style={styles.result}>
-      {result.movedCount > 0 && (
+      {(isComplete || result.movedCount > 0) && (
         <Notice
           tone="success"
-          title={t('colors.replace.moved', { count: result.movedCount, name: target.name })}
+          title={
+            result.movedCount > 0
+              ? t('colors.replace.moved', { count: result.movedCount, name: target.name })
+              : t('colors.replace.replaced', { name: target.name })
+          }
           message={isComplete && t('colors.replace.nowUnused', { name: source.name })}
         />
       )}
@@ -57,6 +61,6 @@ export function ReplacementResult({ state: { source, target, result }, onDelete,
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  result: { gap: spacing.sm, paddingHorizontal: spacing.xl },
+  result: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingBottom: spacing.sm },
   buttons: { gap: spacing.sm, marginTop: spacing.md },
 }));

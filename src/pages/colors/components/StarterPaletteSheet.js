@@ -83,5 +83,5 @@ function PresetChoice({ onAdded }) {
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  footerItem: { marginHorizontal: spacing.xl, marginTop: spacing.md },
+  footerItem: { marginHorizontal: spacing.xl, marginVertical: spacing.sm },
 }));

@@ -4,6 +4,7 @@ import { Card } from '../../../components/Card';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { SettingRow } from '../../../components/SettingRow';
 import { useRecordNavigation } from '../../../hooks/useRecordNavigation';
+import { formatUsageCount } from '../../../services/colors/colorUsage';
 import { spacing } from '../../../styles/tokens';
 
 /**
@@ -24,7 +25,7 @@ export function UsageSection({ color, usageCount, replaceAction }) {
         <SettingRow
           chevron
           label={t('colors.showUses')}
-          value={t('colors.usageCount', { count: usageCount })}
+          value={formatUsageCount(usageCount, t)}
           helpTopic="records.referrers"
           onPress={() => openReferrers(color)}
         />

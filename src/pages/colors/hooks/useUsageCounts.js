@@ -1,9 +1,7 @@
 import { useRecordsQuery } from '../../../hooks/useRecords';
-import { countReferences } from '../../../services/references';
+import { countColorUsage } from '../../../services/colors/colorUsage';
 
-const countColorReferences = (client) => countReferences(client, 'color');
-
-/** @returns {Map<string, number>} By color id. A default is a use; an unused color has no entry. */
+/** @returns {ReturnType<typeof countColorUsage>} */
 export function useUsageCounts() {
-  return useRecordsQuery(countColorReferences);
+  return useRecordsQuery(countColorUsage);
 }
