@@ -1,14 +1,10 @@
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 
 import { getEntityDefinition } from '../entities';
-import { listRecords } from '../services/queryRecords';
-import { getRecordColor } from '../services/recordColor';
+import { ANY_REFERENCE, findRecords } from '../services/findRecords';
 import { sortByValue } from '../utils/sorting';
 import { useAreRecordsLoaded, useRecordCounts, useRecordsQuery } from './useRecords';
 import { useToday } from './useToday';
-
-/** The value of a reference filter that is off. Null selects the records without a reference. */
-export const ANY_REFERENCE = 'any';
 
 const INITIAL_FILTERS = { status: 'all', categoryId: ANY_REFERENCE, colorId: ANY_REFERENCE };
 
@@ -29,30 +25,20 @@ function createSortOrders(entityType, today) {
   return [{ labelKey: `entities.${entityType}.sortOrder`, sortRecords }, ...NAME_SORT_ORDERS];
 }
 
-function findRecords(client, entityType, query, { status, categoryId, colorId }) {
-  let records = listRecords(client, entityType, { query, status });
-  if (categoryId !== ANY_REFERENCE) {
-    records = records.filter((record) => record.categoryId === categoryId);
-  }
-  if (colorId !== ANY_REFERENCE) {
-    records = records.filter((record) => (getRecordColor(client, record)?.id ?? null) === colorId);
-  }
-  return records;
-}
-
 /**
  * Holds a list's search, filters and sort order, and returns the matching records.
  * @param {string} entityType
- * @param {object} [options] Memoize both.
+ * @param {object} [options] Memoize `sortOrders` and `matchesFilters`.
+ * @param {object} [options.initialFilters] The filters that are on when the list opens.
  * @param {SortOrder[]} [options.sortOrders] Replaces the definition's orders.
  * @param {(record: EntityRecord, filters: object) => boolean} [options.matchesFilters] Applies the
  *   screen's own filters, which it sets with `updateFilters`. Undefined means that one is off.
  */
-export function useRecordList(entityType, { sortOrders, matchesFilters } = {}) {
+export function useRecordList(entityType, { initialFilters, sortOrders, matchesFilters } = {}) {
   const today = useToday();
   const isLoaded = useAreRecordsLoaded();
   const [query, setQuery] = useState('');
-  const [filters, setFilters] = useState(INITIAL_FILTERS);
+  const [filters, setFilters] = useState({ ...INITIAL_FILTERS, ...initialFilters });
   const [sortIndex, setSortIndex] = useState(0);
   // Typing stays responsive while the rows of the previous keystroke render.
   const appliedQuery = useDeferredValue(query.trim());
@@ -66,7 +52,7 @@ export function useRecordList(entityType, { sortOrders, matchesFilters } = {}) {
     useCallback(
       (client) => {
         if (!isLoaded) return [];
-        const matches = findRecords(client, entityType, appliedQuery, filters);
+        const matches = findRecords(client, entityType, { ...filters, query: appliedQuery });
         return sortOrder.sortRecords(
           matchesFilters ? matches.filter((record) => matchesFilters(record, filters)) : matches,
         );

@@ -79,6 +79,13 @@ export const brandColors = {
   white: '#FFFFFF',
 };
 
+/** Geometry of the app mark on a 100 × 100 square. Radii run clockwise from the top left. */
+export const appMarkShapes = [
+  ...[22, 37, 52, 67].map((y) => ({ x: 26, y, width: 17, height: 11, radii: [2, 2, 2, 2] })),
+  { x: 47, y: 22, width: 27, height: 26, radii: [2, 13, 13, 2] },
+  { x: 47, y: 52, width: 28, height: 26, radii: [2, 24, 2, 2], isAccent: true },
+];
+
 /** Colors of file thumbnails, identical in both themes. A transparent logo is shown on `paper`. */
 export const thumbnailColors = {
   paper: '#FFFFFF',

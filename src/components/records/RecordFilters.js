@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { getFieldDefinition, getRecordLabel } from '../../entities';
 import { getFieldLabel } from '../../entities/labels';
-import { ANY_REFERENCE } from '../../hooks/useRecordList';
 import { useRecord } from '../../hooks/useRecords';
+import { ANY_REFERENCE } from '../../services/findRecords';
 import { ColorDot } from '../ColorDot';
 import { FilterChip } from '../FilterChip';
 import { OptionSheet } from '../OptionSheet';

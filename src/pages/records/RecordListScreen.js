@@ -3,8 +3,8 @@ import { useRecordList } from '../../hooks/useRecordList';
 import { COMPONENTS_BY_ENTITY_TYPE } from './typeComponents';
 
 export function RecordListScreen({ route }) {
-  const { entityType } = route.params;
-  const list = useRecordList(entityType);
+  const { entityType, initialFilters } = route.params;
+  const list = useRecordList(entityType, { initialFilters });
 
   return <RecordListScaffold list={list} Row={COMPONENTS_BY_ENTITY_TYPE[entityType]?.Row} />;
 }

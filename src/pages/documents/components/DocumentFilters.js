@@ -5,8 +5,8 @@ import { FilterBar } from '../../../components/FilterBar';
 import { FilterChip } from '../../../components/FilterChip';
 import { DropdownChip } from '../../../components/records/RecordFilters';
 import { RecordPickerSheet } from '../../../components/records/RecordPickerSheet';
-import { ANY_REFERENCE } from '../../../hooks/useRecordList';
 import { useRecord } from '../../../hooks/useRecords';
+import { ANY_REFERENCE } from '../../../services/findRecords';
 
 const ORIGINS = ['all', 'generated', 'uploaded'];
 
