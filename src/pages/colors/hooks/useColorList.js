@@ -14,7 +14,8 @@ function createListOptions(usageCounts) {
       },
       {
         labelKey: 'colors.sort.usage',
-        sortRecords: (colors) => sortByValue(colors, ({ id }) => -(usageCounts.get(id) ?? 0)),
+        // An unused color follows one that is only a default, whose count is 0.
+        sortRecords: (colors) => sortByValue(colors, ({ id }) => -(usageCounts.get(id) ?? -1)),
       },
     ],
     matchesFilters: ({ id }, { isUsed }) => isUsed === undefined || isUsed === usageCounts.has(id),
