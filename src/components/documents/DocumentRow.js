@@ -35,7 +35,7 @@ export function DocumentRow({ record, compact, style, ...rowProps }) {
         hasFailedChange || record.deleted ? (
           <RecordStatusTag record={record} hasFailedChange={hasFailedChange} />
         ) : (
-          <UploadStateTag uploadState={uploadState} style={styles.tag} />
+          <UploadStateTag uploadState={uploadState} />
         )
       }
       {...rowProps}
@@ -55,7 +55,6 @@ export function DocumentRow({ record, compact, style, ...rowProps }) {
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   row: { minHeight: 80 },
-  tag: { maxWidth: '60%', marginLeft: 'auto' },
   customer: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   name: { flexShrink: 1 },
 }));

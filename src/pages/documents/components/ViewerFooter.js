@@ -39,7 +39,7 @@ export function ViewerFooter({ document, actions, canShare }) {
           icon="paperclip"
           label={t(customer ? 'documents.actions.move' : 'documents.actions.attach')}
           onPress={() => actions.openCustomerPicker(document)}
-          style={styles.button}
+          style={[styles.button, styles.customerButton]}
         />
         <Button
           icon="share-variant-outline"
@@ -60,6 +60,7 @@ const useStyles = createThemedStyles(({ radii, sizes, spacing }) => ({
     paddingVertical: 0,
     borderRadius: radii.field,
   },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1 },
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  button: { flexGrow: 1, paddingHorizontal: spacing.md },
+  customerButton: { flexShrink: 1 },
 }));
