@@ -58,7 +58,8 @@ export class AuditFeed {
 
   /** @returns {Promise<void>} */
   async loadMore() {
-    if (this.store.getState().status !== 'partial') return;
+    const { entries, status } = this.store.getState();
+    if (status === 'complete' || entries.length < this.limit) return;
     this.limit += AUDIT_PAGE_SIZE;
     this.store.setState({ status: 'loading' });
     await this.refresh();

@@ -51,6 +51,18 @@ test('loading more continues to the oldest entry, without gaps or repeats', asyn
   );
 });
 
+test('loading more while a search is filling its page continues past that page', async () => {
+  await receiveEntries(200);
+  const { feed } = startFeed({
+    predicate: (entry) => entry.sequence > 150 || entry.sequence === 1,
+  });
+  await new Promise((resolve) => feed.store.subscribe(resolve));
+
+  await feed.loadMore();
+
+  expect(await readFeed(feed)).toMatchObject({ count: 51, status: 'complete' });
+});
+
 test('a pulled entry appears at the top', async () => {
   await receiveEntries(2);
   const { feed } = startFeed();

@@ -9,6 +9,8 @@ import { HiddenEntriesNote } from './HiddenEntriesNote';
 import { TrailFooter } from './TrailFooter';
 import { TrailPlaceholder } from './TrailPlaceholder';
 
+const PRELOAD_SCREEN_COUNT = 2;
+
 /**
  * @param {object} props
  * @param {ReturnType<typeof import('../hooks/useAuditFeed').useAuditFeed>} props.trail
@@ -28,6 +30,7 @@ export function TrailList({ trail, selectionState: { filter, isHistoryWindow, up
       ref={listRef}
       entries={entries}
       onEndReached={() => feed.loadMore()}
+      onEndReachedThreshold={PRELOAD_SCREEN_COUNT}
       ListHeaderComponentStyle={styles.trailHeader}
       ListHeaderComponent={
         <>
