@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'react-native';
 
 import { createCustomer, createTestWorkspace } from '../../../test/createTestWorkspace';
 import { createImageContent } from '../../../test/fakes/createFakeFileAdapters';
@@ -152,8 +153,9 @@ test('a camera photo is titled with the date and time', async () => {
   client.adapters.imagePicker.nextPhoto = PHOTO;
 
   await chooseSource(/Take a photo/);
+  await waitFor(() => screen.UNSAFE_getByType(Image));
 
-  expect(await screen.findByText(/^Photo 9 Jan 2027/)).toBeVisible();
+  expect(screen.getByText(/^Photo 9 Jan 2027/)).toBeVisible();
 });
 
 test('cancelling the picker adds nothing', async () => {

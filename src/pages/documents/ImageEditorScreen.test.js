@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'react-native';
 
 import { createTestWorkspace } from '../../../test/createTestWorkspace';
 import { createImageContent } from '../../../test/fakes/createFakeFileAdapters';
@@ -14,6 +15,7 @@ let client;
 async function renderImageEditor(params) {
   renderScreen('ImageEditor', { client, params });
   await flushUpdates();
+  if (params?.id) await waitFor(() => screen.UNSAFE_getByType(Image));
 }
 
 async function choosePicture(
