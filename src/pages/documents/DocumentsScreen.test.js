@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'react-native';
 
 import { createCustomer, createTestWorkspace } from '../../../test/createTestWorkspace';
@@ -151,8 +151,10 @@ test('a picked file is listed as pending at once', async () => {
 
 test('a camera photo is titled with the date and time', async () => {
   client.adapters.imagePicker.nextPhoto = PHOTO;
+  await renderDocuments();
+  await pressButton('Upload a document');
 
-  await chooseSource(/Take a photo/);
+  fireEvent.press(screen.getByText('Take a photo'));
   await waitFor(() => screen.UNSAFE_getByType(Image));
 
   expect(screen.getByText(/^Photo 9 Jan 2027/)).toBeVisible();

@@ -14,8 +14,8 @@ let client;
 
 async function renderImageEditor(params) {
   renderScreen('ImageEditor', { client, params });
-  await flushUpdates();
   if (params?.id) await waitFor(() => screen.UNSAFE_getByType(Image));
+  else await flushUpdates();
 }
 
 async function choosePicture(
