@@ -93,6 +93,19 @@ test('an unreachable server is named', async ({ account, backend, openDevice }) 
   await expect(page.getByRole('alert')).toHaveText('Can’t reach the server');
 });
 
+test('a changed server address is used for sign-in', async ({ account, backend, openDevice }) => {
+  const { page, goOffline } = await openDevice();
+  // Only the device's default address goes offline: it is a proxy in front of `backend`.
+  await goOffline();
+
+  await getButton(page, /^Server:/).tap();
+  await getField(page, 'Server address').fill(backend.serverUrl);
+  await getButton(page, 'Use this server').tap();
+  await signIn(page, account);
+
+  await expect(page.getByRole('heading', { name: 'Harbor & Pine' })).toBeVisible();
+});
+
 test('a restart while offline keeps the session and its edits', async ({ account, openDevice }) => {
   const { page, goOffline } = await openDevice({ account });
   await goOffline();

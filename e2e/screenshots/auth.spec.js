@@ -35,6 +35,16 @@ test('sign-in', async ({ account, openDevice }) => {
   await capture(page, 'auth-server');
 });
 
+test('an expired session', async ({ account, openDevice }) => {
+  const { page, goOffline, goOnline } = await openDevice({ account });
+  await goOffline();
+  await addCustomer(page, 'Northwind Bakery');
+  await callApi(account, 'POST', '/auth/password', { password: 'kiln river ochre plum' });
+  await goOnline();
+  await expect(page.getByText('Your session has ended')).toBeVisible();
+  await capture(page, 'auth-session-expired');
+});
+
 test('a new account', async ({ openDevice, readMail }) => {
   const { page } = await openDevice();
   await getButton(page, 'Forgot password?').tap();

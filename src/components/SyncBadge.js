@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useSyncStatus } from '../hooks/useSync';
+import { useWindowLayout } from '../hooks/useWindowLayout';
 import { useHasRoute } from '../navigation/useHasRoute';
 import { createThemedStyles } from '../styles/createThemedStyles';
 import { useTheme } from '../styles/useTheme';
@@ -33,6 +34,7 @@ export function SyncBadge() {
   const styles = useStyles();
   const navigation = useNavigation();
   const hasSyncScreen = useHasRoute('Sync');
+  const { isNarrow } = useWindowLayout();
   const status = useSyncStatus();
 
   const badgeState = getBadgeState(status);
@@ -47,7 +49,7 @@ export function SyncBadge() {
       onPress={() => navigation.navigate('Sync')}
       style={[styles.badge, { backgroundColor: colors[fill] }]}
     >
-      <Icon name={icon} size={17} color={content} />
+      {!isNarrow && <Icon name={icon} size={17} color={content} style={styles.icon} />}
       <AppText
         variant="bodySmall"
         weight="semibold"
@@ -79,10 +81,10 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    paddingLeft: 10,
-    paddingRight: spacing.md,
+    paddingHorizontal: spacing.md,
     borderRadius: radii.full,
   },
+  icon: { marginLeft: -2 },
   failedCount: {
     minWidth: 20,
     marginRight: -6,

@@ -38,6 +38,15 @@ describe('the code', () => {
     expect(getRequestBodies(http, VERIFY_ROUTE)).toEqual([]);
   });
 
+  test('is replaced by a paste after a wrong one', async () => {
+    await requestPasswordReset({ [VERIFY_ROUTE]: () => createErrorResponse(401, 'invalid_token') });
+    await typeText('Sign-in code', '042917');
+
+    await typeText('Sign-in code', '042917583106');
+
+    expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue('583106');
+  });
+
   test('shows an inline error when wrong', async () => {
     await requestPasswordReset({ [VERIFY_ROUTE]: () => createErrorResponse(401, 'invalid_token') });
 

@@ -28,6 +28,8 @@ export function WorkspaceSetupScreen({ navigation }) {
   const [isSignOutOpen, setIsSignOutOpen] = useState(false);
   useAccountRefresh();
 
+  // Shown above the button, because the currency row may be scrolled out of view.
+  const currencyError = form.formState.errors.currencyCode?.message;
   // As the first screen of a new account, the step before this one is Sign-in.
   const goBack = () => (navigation.canGoBack() ? navigation.goBack() : setIsSignOutOpen(true));
 
@@ -43,7 +45,7 @@ export function WorkspaceSetupScreen({ navigation }) {
       }
       footer={
         <BottomBar>
-          <ErrorNotice message={form.requestError} />
+          <ErrorNotice message={form.requestError ?? currencyError} />
           <Button
             label={t('auth.setup.submit')}
             loading={form.isSubmitting}

@@ -81,6 +81,19 @@ describe('workspaces', () => {
     expect(screen.getByRole('heading', { name: ALDER.name })).toBeOnTheScreen();
   });
 
+  test('a second workspace is created and opened', async () => {
+    await renderAccount({
+      account: { workspaces: [HARBOR] },
+      handlers: { 'POST /workspaces': () => ({ data: ALDER }) },
+    });
+
+    await pressButton('New workspace');
+    await typeText('Company name', ALDER.name);
+    await pressButton('Create workspace');
+
+    expect(screen.getByRole('heading', { name: ALDER.name })).toBeOnTheScreen();
+  });
+
   test('an office user cannot rename the workspace', async () => {
     await renderAccount({ account: { workspaces: [ALDER] } });
 

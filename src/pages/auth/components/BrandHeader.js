@@ -1,21 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppHeader } from '../../../components/AppHeader';
 import { AppMark } from '../../../components/AppMark';
 import { AppText } from '../../../components/AppText';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
-
-/** Below this window height, the full header would push the Sign in button out of view. */
-const MIN_FULL_HEADER_HEIGHT = 700;
 
 /** The header of Sign-in: the app's mark, name and tagline. */
 export function BrandHeader() {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { height } = useWindowDimensions();
+  const { isShort } = useWindowLayout();
 
-  if (height < MIN_FULL_HEADER_HEIGHT) {
+  // The full header would push the Sign in button out of view.
+  if (isShort) {
     return (
       <AppHeader navigationIcon="none" title={t('common.appName')} helpTopic="auth.signIn">
         <View style={styles.compactBrand}>

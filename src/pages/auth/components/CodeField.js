@@ -27,7 +27,10 @@ export function CodeField({ control, onComplete }) {
   const activeIndex = isFocused ? Math.min(value.length, SIGN_IN_CODE_LENGTH - 1) : -1;
 
   const handleText = (text) => {
-    const code = text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
+    const digits = text.replace(/\D/g, '');
+    // Digits typed or pasted after a complete code start a new one.
+    const isNewCode = value.length === SIGN_IN_CODE_LENGTH && digits.length > value.length;
+    const code = (isNewCode ? digits.slice(value.length) : digits).slice(0, SIGN_IN_CODE_LENGTH);
     if (code === value) return;
     onChange(code);
     if (code.length === SIGN_IN_CODE_LENGTH) onComplete();

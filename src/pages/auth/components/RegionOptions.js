@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
 import { CurrencyRow } from '../../../components/CurrencyRow';
 import { DistanceUnitRow } from '../../../components/DistanceUnitRow';
-import { FieldMessage } from '../../../components/FieldMessage';
 import { LanguageRow } from '../../../components/LanguageRow';
 import { OptionSheet } from '../../../components/OptionSheet';
 import { getFieldLabel } from '../../../entities/labels';
@@ -44,7 +43,6 @@ export function RegionOptions({ control }) {
         />
         <DistanceUnitRow />
       </Card>
-      <FieldMessage error={currency.fieldState.error?.message} />
       <OptionSheet
         visible={isSheetOpen}
         onDismiss={() => setIsSheetOpen(false)}

@@ -1,5 +1,6 @@
 import { AppHeader } from '../../../components/AppHeader';
 import { AppText } from '../../../components/AppText';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
 
 /**
@@ -8,7 +9,18 @@ import { createThemedStyles } from '../../../styles/createThemedStyles';
  */
 export function StepHeader({ title, subtitle, ...headerProps }) {
   const styles = useStyles();
+  const { isShort } = useWindowLayout();
 
+  // The full header and the keyboard would leave no room for a field.
+  if (isShort) {
+    return (
+      <AppHeader title={title} {...headerProps}>
+        <AppText color="onHeaderSecondary" numberOfLines={2}>
+          {subtitle}
+        </AppText>
+      </AppHeader>
+    );
+  }
   return (
     <AppHeader {...headerProps}>
       <AppText role="heading" variant="display" color="onHeader" style={styles.title}>

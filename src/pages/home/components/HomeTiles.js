@@ -7,8 +7,8 @@ import { FormScrollView } from '../../../components/FormScrollView';
 import { IconCircle } from '../../../components/IconCircle';
 import { InvitationList } from '../../../components/InvitationList';
 import { ListRow } from '../../../components/ListRow';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { splitIntoBatches } from '../../../utils/batches';
-import { useColumnCount } from '../hooks/useColumnCount';
 import { useHomeStyles } from '../styles/HomeStyles';
 import { PrimaryTile } from './PrimaryTile';
 import { TileSection } from './TileSection';
@@ -29,7 +29,7 @@ export function HomeTiles() {
   const { t } = useTranslation();
   const styles = useHomeStyles();
   const navigation = useNavigation();
-  const primaryRows = splitIntoBatches(PRIMARY_TILES, useColumnCount());
+  const primaryRows = splitIntoBatches(PRIMARY_TILES, useWindowLayout().columnCount);
 
   return (
     <FormScrollView keyboardDismissMode="on-drag" contentContainerStyle={styles.tiles}>

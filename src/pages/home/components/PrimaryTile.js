@@ -7,6 +7,7 @@ import { Icon } from '../../../components/Icon';
 import { IconCircle } from '../../../components/IconCircle';
 import { Touchable } from '../../../components/Touchable';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
 import { useListTile } from '../hooks/useListTile';
 
@@ -21,6 +22,7 @@ export function PrimaryTile({ entityType, categoryType }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const styles = useStyles();
+  const { isNarrow } = useWindowLayout();
   const list = useListTile(entityType);
   const categories = useListTile(categoryType);
 
@@ -44,7 +46,12 @@ export function PrimaryTile({ entityType, categoryType }) {
             {list.title}
           </AppText>
         </View>
-        <IconCircle icon={list.icon} tint={list.tint} size={48} />
+        <IconCircle
+          icon={list.icon}
+          tint={list.tint}
+          size={isNarrow ? 32 : 48}
+          style={isNarrow && styles.cornerIcon}
+        />
       </Touchable>
       <Touchable
         aria-label={categories.accessibilityLabel}
@@ -73,6 +80,8 @@ const useStyles = createThemedStyles(({ sizes, spacing, typography }) => ({
     paddingVertical: spacing.sm,
   },
   text: { flex: 1 },
+  // Leaves the full width to the title.
+  cornerIcon: { position: 'absolute', top: spacing.md, right: spacing.md },
   largeCount: { fontSize: typography.headline.fontSize },
   categories: {
     minHeight: sizes.touchTarget,

@@ -2,15 +2,15 @@ import { View } from 'react-native';
 
 import { Card } from '../../../components/Card';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
 import { splitIntoBatches } from '../../../utils/batches';
-import { useColumnCount } from '../hooks/useColumnCount';
 import { ListTile } from './ListTile';
 
 /** @param {{ title: string, entityTypes: string[] }} props */
 export function TileSection({ title, entityTypes }) {
   const styles = useStyles();
-  const rows = splitIntoBatches(entityTypes, useColumnCount());
+  const rows = splitIntoBatches(entityTypes, useWindowLayout().columnCount);
 
   return (
     <>

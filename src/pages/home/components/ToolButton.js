@@ -4,6 +4,7 @@ import { AppText } from '../../../components/AppText';
 import { Circle } from '../../../components/Circle';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { useHasRoute } from '../../../navigation/useHasRoute';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
 import { useTheme } from '../../../styles/useTheme';
@@ -14,10 +15,14 @@ export function ToolButton({ routeName, icon, label }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const hasRoute = useHasRoute(routeName);
+  const { isNarrow } = useWindowLayout();
 
   if (!hasRoute) return null;
   return (
-    <Touchable onPress={() => navigation.navigate(routeName)} style={styles.button}>
+    <Touchable
+      onPress={() => navigation.navigate(routeName)}
+      style={[styles.button, !isNarrow && styles.evenWidth]}
+    >
       <Circle size={sizes.touchTarget} fill={colors.surface} style={styles.circle}>
         <Icon name={icon} size={22} color="primary" />
       </Circle>
@@ -29,6 +34,7 @@ export function ToolButton({ routeName, icon, label }) {
 }
 
 const useStyles = createThemedStyles(({ shadows }) => ({
-  button: { flexGrow: 1, minWidth: '19.5%', alignItems: 'center', gap: 6 },
+  button: { flexGrow: 1, alignItems: 'center', gap: 6, paddingHorizontal: 1 },
+  evenWidth: { minWidth: '19%' },
   circle: { boxShadow: shadows.card },
 }));

@@ -40,7 +40,7 @@ export function ProfileSection({ isOffline }) {
         <SettingRow
           locked
           label={t('auth.server.title')}
-          value={formatServerUrl(serverUrl)}
+          description={formatServerUrl(serverUrl)}
           helpTopic="auth.serverAddress"
         />
       </Card>
