@@ -33,13 +33,8 @@ export function RecordRow({ record, ...rowProps }) {
   return (
     <ListRow
       title={getRecordLabel(record)}
-      subtitle={
-        summary && (
-          <AppText variant="bodySmall" color="textSecondary" numberOfLines={2}>
-            {summary}
-          </AppText>
-        )
-      }
+      subtitle={summary}
+      numberOfLines={2}
       muted={isMuted}
       leading={<RecordIcon record={record} hex={color?.hex} />}
       tag={<RecordStatusTag record={record} hasFailedChange={hasFailedChange} />}
