@@ -1,9 +1,24 @@
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../styles/useTheme';
 import { CardItem } from './CardItem';
 import { ScrollFade } from './ScrollFade';
+
+/**
+ * A hidden screen's cells measure zero. `FlatList` would cache that height and lose its scroll
+ * position when the screen is shown again, so those layout events are dropped.
+ */
+function ListCell({ onLayout, onFocusCapture, style, children }) {
+  const reportVisibleLayout = (event) => {
+    if (event.nativeEvent.layout.height > 0) onLayout?.(event);
+  };
+  return (
+    <View onLayout={reportVisibleLayout} onFocusCapture={onFocusCapture} style={style}>
+      {children}
+    </View>
+  );
+}
 
 /**
  * A screen's `FlatList`, whose rows form one card and scroll clear of the `Fab`. Other props go to
@@ -17,6 +32,7 @@ export function CardList({ data, renderItem, dividerInset, contentContainerStyle
   return (
     <>
       <FlatList
+        CellRendererComponent={ListCell}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         {...listProps}
