@@ -32,6 +32,7 @@ export function LanguageRow({ value, onChange, locked }) {
         visible={isSheetOpen}
         onDismiss={() => setIsSheetOpen(false)}
         title={label}
+        helpTopic="settings.language"
         options={[null, ...Object.keys(LOCALES)].map((code) => ({
           value: code,
           label: getLanguageName(code),
