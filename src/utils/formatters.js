@@ -13,10 +13,11 @@ const DATE_STYLES = {
   month: { month: 'short' },
   monthInitial: { month: 'narrow' },
   weekday: { weekday: 'long' },
+  year: { year: 'numeric' },
 };
 
 /** @typedef {keyof typeof DATE_STYLES} DateStyle */
-/** @typedef {DateStyle | 'time' | 'dateTime' | 'dateTimeWithSeconds'} InstantStyle */
+/** @typedef {DateStyle | 'time' | 'timeWithSeconds' | 'dateTime' | 'dateTimeWithSeconds'} InstantStyle */
 /** @typedef {string | number | Date} Instant RFC 3339 text, epoch milliseconds or a Date. */
 /** @typedef {ReturnType<typeof createFormatters>} Formatters */
 
@@ -104,6 +105,7 @@ function createDateFormatters(deviceLocale, language) {
   const styles = {
     ...DATE_STYLES,
     time: timeStyle,
+    timeWithSeconds: { ...timeStyle, second: '2-digit' },
     dateTime: { ...DATE_STYLES.medium, ...timeStyle },
     dateTimeWithSeconds: { ...DATE_STYLES.medium, ...timeStyle, second: '2-digit' },
   };
@@ -127,6 +129,8 @@ function createDateFormatters(deviceLocale, language) {
       getUtcFormat(style).format(new Date(`${calendarDate}T00:00:00Z`)),
     /** @type {(instant: Instant, style?: InstantStyle) => string} */
     formatInstant: (instant, style = 'dateTime') => getZonedFormat(style).format(new Date(instant)),
+    /** @type {() => string} The IANA name of the zone that `formatInstant` uses. */
+    getTimeZone: () => getZonedFormat('time').resolvedOptions().timeZone,
   };
 }
 

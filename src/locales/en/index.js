@@ -10,6 +10,7 @@ import errorsTexts from './errors.json';
 import helpTexts from './help.json';
 import homeTexts from './home.json';
 import importTexts from './import.json';
+import invoiceLayoutsTexts from './invoiceLayouts.json';
 import recordsTexts from './records.json';
 import reportsTexts from './reports.json';
 import settingsTexts from './settings.json';
@@ -26,6 +27,7 @@ import entitiesTopics from './help/entities.json';
 import helpTopics from './help/help.json';
 import homeTopics from './help/home.json';
 import importTopics from './help/import.json';
+import invoiceLayoutsTopics from './help/invoiceLayouts.json';
 import recordsTopics from './help/records.json';
 import reportsTopics from './help/reports.json';
 import settingsTopics from './help/settings.json';
@@ -45,6 +47,7 @@ export const texts = {
   help: helpTexts,
   home: homeTexts,
   import: importTexts,
+  invoiceLayouts: invoiceLayoutsTexts,
   records: recordsTexts,
   reports: reportsTexts,
   settings: settingsTexts,
@@ -63,6 +66,7 @@ export const topicFiles = [
   helpTopics,
   homeTopics,
   importTopics,
+  invoiceLayoutsTopics,
   recordsTopics,
   reportsTopics,
   settingsTopics,

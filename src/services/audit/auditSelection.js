@@ -96,6 +96,20 @@ export function describePeriod(period, { t, formatters }) {
   return t('audit.periods.between', { from: formatters.formatDate(period.fromDate), to });
 }
 
+/**
+ * Names the dates of `period`, since "Last 7 days" would not stay true on paper.
+ *
+ * @param {Period} period
+ * @param {string} today
+ * @param {TextContext} context
+ * @returns {string}
+ */
+export function describePeriodDates(period, today, context) {
+  if (period.type === 'all') return describePeriod(period, context);
+  const { fromDate, toDate } = getPeriodDates(period, today);
+  return describePeriod({ type: 'custom', fromDate, toDate: toDate ?? today }, context);
+}
+
 function getWarningsKey({ isFlagged, hasConflicts }) {
   if (isFlagged) return hasConflicts ? 'flaggedConflicts' : 'flagged';
   return hasConflicts ? 'conflicts' : 'allEntries';
