@@ -16,7 +16,8 @@ export function useRecordNavigation() {
       if (navigation.isFocused()) navigation.push(name, { ...params, ...extraParams });
     };
     return {
-      openList: (entityType) => pushRoute(getListRoute(entityType)),
+      /** @type {(entityType: string, params?: { initialFilters?: object }) => void} */
+      openList: (entityType, params) => pushRoute(getListRoute(entityType), params),
       openRecord: (record) => pushRoute(getRecordRoute(record)),
       openEditor: ({ entityType, id }) => pushRoute(getEditorRoute(entityType, id)),
       /** @type {(entityType: string, params?: { newId?: string, initialValues?: object }) => void} */

@@ -10,6 +10,7 @@ const ROUTE_NAMES_BY_ENTITY_TYPE = {
   customer: { detail: 'CustomerDetail' },
   document: { list: 'Documents', editor: 'DocumentViewer' },
   image: { list: 'Images', editor: 'ImageEditor' },
+  invoiceLayout: { list: 'InvoiceLayouts', editor: 'InvoiceLayoutEditor' },
   settings: { editor: 'Settings' },
 };
 

@@ -7,6 +7,7 @@ import { routes as documentsRoutes } from '../pages/documents/routes';
 import { routes as helpRoutes } from '../pages/help/routes';
 import { routes as homeRoutes } from '../pages/home/routes';
 import { routes as importRoutes } from '../pages/import/routes';
+import { routes as invoiceLayoutsRoutes } from '../pages/invoiceLayouts/routes';
 import { routes as recordsRoutes } from '../pages/records/routes';
 import { routes as reportsRoutes } from '../pages/reports/routes';
 import { routes as settingsRoutes } from '../pages/settings/routes';
@@ -28,6 +29,7 @@ export const WORKSPACE_ROUTES = [
   ...documentsRoutes,
   ...helpRoutes,
   ...importRoutes,
+  ...invoiceLayoutsRoutes,
   ...recordsRoutes,
   ...reportsRoutes,
   ...settingsRoutes,

@@ -72,7 +72,11 @@ function AuditTrail() {
     >
       <TrailFilters selectionState={selectionState} />
       <TrailList trail={trail} selectionState={selectionState} />
-      <TrailMenu visible={isMenuOpen} onDismiss={() => setIsMenuOpen(false)} />
+      <TrailMenu
+        visible={isMenuOpen}
+        selection={selection}
+        onDismiss={() => setIsMenuOpen(false)}
+      />
     </Screen>
   );
 }

@@ -1,1 +1,5 @@
-export const routes = [];
+import { DashboardScreen } from './DashboardScreen';
+
+export const routes = [
+  { name: 'Dashboard', component: DashboardScreen, helpTopic: 'dashboard.screen' },
+];

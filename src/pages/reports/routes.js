@@ -1,1 +1,3 @@
-export const routes = [];
+import { ReportsScreen } from './ReportsScreen';
+
+export const routes = [{ name: 'Reports', component: ReportsScreen, helpTopic: 'reports.screen' }];

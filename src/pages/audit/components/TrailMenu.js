@@ -1,25 +1,34 @@
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet } from '../../../components/ActionSheet';
 import { useWorkspaceClient } from '../../../hooks/useWorkspaceClient';
 import { verifyAuditTrail } from '../../../services/audit/verifyAuditTrail';
+import { ExportSheet } from './ExportSheet';
 import { VerifySheet } from './VerifySheet';
 
 /**
  * The Audit trail's menu, and the sheets that its actions open.
- * @param {{ visible: boolean, onDismiss: () => void }} props
+ * @param {{ visible: boolean, selection: import('../hooks/useAuditSelection').AuditSelection, onDismiss: () => void }} props
  */
-export function TrailMenu({ visible, onDismiss }) {
+export function TrailMenu({ visible, selection, onDismiss }) {
   const { t } = useTranslation();
   const client = useWorkspaceClient();
   const verification = useMutation({ mutationFn: () => verifyAuditTrail(client) });
+  const [isExportOpen, setIsExportOpen] = useState(false);
   const actions = [
     {
       icon: 'shield-check-outline',
       label: t('audit.verify.action'),
       description: t('audit.verify.description'),
       onPress: () => verification.mutate(),
+    },
+    {
+      icon: 'file-export-outline',
+      label: t('reports.audit.action'),
+      description: t('reports.audit.description'),
+      onPress: () => setIsExportOpen(true),
     },
   ];
 
@@ -30,6 +39,11 @@ export function TrailMenu({ visible, onDismiss }) {
         onDismiss={onDismiss}
         title={t('audit.title')}
         actions={actions}
+      />
+      <ExportSheet
+        visible={isExportOpen}
+        selection={selection}
+        onDismiss={() => setIsExportOpen(false)}
       />
       <VerifySheet verification={verification} />
     </>

@@ -1,0 +1,130 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Touchable } from '../../../components/Touchable';
+import { useMembership } from '../../../hooks/useSync';
+import { createThemedStyles } from '../../../styles/createThemedStyles';
+import { DashboardCard } from './DashboardCard';
+
+const MAX_COLUMN_HEIGHT = 56;
+/** More columns than this leave room only for initials, and for two of the counts. */
+const MAX_WIDE_COLUMN_COUNT = 7;
+/** The share of the chart's width that keeps two counts from overlapping. */
+const MIN_COUNT_DISTANCE = 0.07;
+/** Wider than a column, so that text stays centered on its column without wrapping. */
+const TEXT_WIDTH = 64;
+const MAX_FONT_SCALE = 1.2;
+
+/** Returns the indexes of the columns that show their count: all, or the last and the tallest. */
+function selectCountIndexes(columns) {
+  if (columns.length <= MAX_WIDE_COLUMN_COUNT) return columns.map((_, index) => index);
+  const lastIndex = columns.length - 1;
+  const tallestIndex = columns.findIndex((column) => column.ratio === 1);
+  const isApart = (lastIndex - tallestIndex) / columns.length >= MIN_COUNT_DISTANCE;
+  return isApart ? [tallestIndex, lastIndex] : [tallestIndex];
+}
+
+/**
+ * A column for each month or year, with the current one emphasized.
+ * @param {{ changes: import('../hooks/useDashboard').Dashboard['changes'] }} props
+ */
+export function ChangeChart({ changes: { title, summary, columns } }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const countIndexes = selectCountIndexes(columns);
+  const isWide = columns.length <= MAX_WIDE_COLUMN_COUNT;
+
+  return (
+    <DashboardCard
+      title={title}
+      helpTopic="dashboard.changes"
+      trailing={<ChangeSummary summary={summary} />}
+    >
+      <View style={styles.chart}>
+        {columns.map(({ key, label, shortLabel, narrowLabel, count, countText, ratio }, index) => (
+          <View
+            key={key}
+            accessible
+            role="img"
+            aria-label={t('common.labelWithValue', { label, value: t('records.count', { count }) })}
+            style={styles.slot}
+          >
+            {countIndexes.includes(index) && <ChartText>{countText}</ChartText>}
+            <View
+              style={[
+                styles.column,
+                { height: ratio * MAX_COLUMN_HEIGHT },
+                index < columns.length - 1 && styles.pastColumn,
+              ]}
+            />
+            <ChartText>{isWide ? shortLabel : narrowLabel}</ChartText>
+          </View>
+        ))}
+      </View>
+    </DashboardCard>
+  );
+}
+
+/** For an admin, the total opens the audit trail. */
+function ChangeSummary({ summary }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+
+  if (!useMembership().isAdmin) {
+    return (
+      <AppText variant="bodySmall" color="textSecondary">
+        {summary}
+      </AppText>
+    );
+  }
+  return (
+    <Touchable
+      accessibilityHint={t('dashboard.changes.openTrail')}
+      onPress={() => navigation.navigate('AuditTrail')}
+      style={styles.summary}
+    >
+      <AppText variant="bodySmall" weight="semibold" color="primary">
+        {summary}
+      </AppText>
+    </Touchable>
+  );
+}
+
+function ChartText({ children }) {
+  const styles = useStyles();
+
+  return (
+    <AppText
+      variant="caption"
+      color="textSecondary"
+      align="center"
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={styles.text}
+    >
+      {children}
+    </AppText>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, opacity, sizes, spacing }) => ({
+  summary: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  chart: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.sm,
+  },
+  slot: { flex: 1, alignItems: 'center', gap: spacing.xs },
+  column: {
+    width: '62%',
+    maxWidth: 32,
+    minHeight: 2,
+    borderRadius: spacing.xs,
+    backgroundColor: colors.primary,
+  },
+  pastColumn: { opacity: opacity.disabled },
+  text: { width: TEXT_WIDTH },
+}));

@@ -1,0 +1,74 @@
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '../../../components/AppText';
+import { Divider } from '../../../components/Divider';
+import { Icon } from '../../../components/Icon';
+import { IconCircle } from '../../../components/IconCircle';
+import { Touchable } from '../../../components/Touchable';
+import { getEntityDefinition } from '../../../entities';
+import { useRecordNavigation } from '../../../hooks/useRecordNavigation';
+import { createThemedStyles } from '../../../styles/createThemedStyles';
+import { spacing } from '../../../styles/tokens';
+import { DashboardCard } from './DashboardCard';
+
+const ICON_SIZE = 32;
+const DIVIDER_INSET = spacing.lg + ICON_SIZE + spacing.md;
+
+/**
+ * The number of records in each master list. A row opens its list.
+ * @param {{ lists: import('../hooks/useDashboard').Dashboard['lists'], onLayout: Function }} props
+ */
+export function ListCounts({ lists: { title, items }, onLayout }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { openList } = useRecordNavigation();
+
+  return (
+    <DashboardCard title={title} helpTopic="dashboard.counts" onLayout={onLayout}>
+      {items.map(({ entityType, label, countText, addedCount, addedText }, index) => {
+        const { icon, tint } = getEntityDefinition(entityType);
+        return (
+          <Fragment key={entityType}>
+            {index > 0 && <Divider inset={DIVIDER_INSET} />}
+            <Touchable
+              aria-label={t('dashboard.countLabel', { label, countText, addedText })}
+              feedback="highlight"
+              onPress={() => openList(entityType)}
+              style={styles.row}
+            >
+              <IconCircle icon={icon} tint={tint} size={ICON_SIZE} />
+              <AppText weight="medium" style={styles.label}>
+                {label}
+              </AppText>
+              {addedCount > 0 && (
+                <AppText variant="caption" color="success" align="right" style={styles.added}>
+                  {addedText}
+                </AppText>
+              )}
+              <AppText variant="label" align="right" tabular style={styles.count}>
+                {countText}
+              </AppText>
+              <Icon name="chevron-right" size={18} color="outline" style={styles.chevron} />
+            </Touchable>
+          </Fragment>
+        );
+      })}
+    </DashboardCard>
+  );
+}
+
+const useStyles = createThemedStyles(({ sizes }) => ({
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
+  label: { flex: 1 },
+  added: { maxWidth: '28%' },
+  count: { minWidth: 28 },
+  chevron: { marginLeft: -spacing.sm, marginRight: -spacing.xs },
+}));
