@@ -22,7 +22,7 @@ export function EntryRow({ leading, title, time, onPress, style, children }) {
       {leading}
       <View style={styles.lines}>
         <View style={styles.titleLine}>
-          <AppText variant="rowTitle" numberOfLines={1} style={styles.title}>
+          <AppText variant="rowTitle" numberOfLines={2} style={styles.title}>
             {title}
           </AppText>
           <AppText variant="caption" color="textSecondary" align="right" style={styles.time}>
@@ -44,7 +44,7 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     paddingVertical: spacing.md,
   },
   lines: { flex: 1, gap: 2 },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  titleLine: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   title: { flex: 1 },
-  time: { maxWidth: '60%' },
+  time: { maxWidth: '60%', marginTop: 2 },
 }));
