@@ -153,5 +153,5 @@ const useStyles = createThemedStyles(({ spacing }) => ({
   search: { marginHorizontal: spacing.xl, marginBottom: spacing.sm },
   row: { paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
   message: { paddingHorizontal: spacing.xxl, paddingVertical: spacing.lg },
-  createButton: { marginHorizontal: spacing.xl, marginTop: spacing.sm },
+  createButton: { marginHorizontal: spacing.xl, marginVertical: spacing.sm },
 }));
