@@ -10,6 +10,7 @@ import { LoadingState } from '../../components/LoadingState';
 import { SwipeableRecordRow } from '../../components/records/SwipeableRecordRow';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
+import { PRELOAD_SCREEN_COUNT } from '../../hooks/usePagedList';
 import { useDocumentActions } from '../../hooks/useDocumentActions';
 import { useDocumentUpload } from '../../hooks/useDocumentUpload';
 import { DocumentFilters } from './components/DocumentFilters';
@@ -66,6 +67,7 @@ export function DocumentsScreen() {
           />
         )}
         onEndReached={list.showNextPage}
+        onEndReachedThreshold={PRELOAD_SCREEN_COUNT}
         ListEmptyComponent={
           list.isLoaded ? (
             <DocumentsEmptyState list={list} onUpload={openPicker} />
