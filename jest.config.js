@@ -1,17 +1,26 @@
+const expoPreset = require('jest-expo/jest-preset');
+
 const LOGIC_DIRECTORIES = 'api|entities|locales|services|storage|stores|sync|templates|utils';
 const GESTURE_HANDLER_SOURCE = 'react-native-gesture-handler/src';
+
+// The text decoder ships only ES modules, so it joins the packages that Babel transforms.
+const transformIgnorePatterns = expoPreset.transformIgnorePatterns.map((pattern) =>
+  pattern.replace('(?!(', '(?!(@exodus/bytes|'),
+);
 
 module.exports = {
   projects: [
     {
       displayName: 'logic',
       testEnvironment: 'node',
+      transformIgnorePatterns,
       roots: ['<rootDir>/src', '<rootDir>/test'],
       testMatch: [`<rootDir>/src/@(${LOGIC_DIRECTORIES})/**/*.test.js`],
     },
     {
       displayName: 'screens',
       preset: 'jest-expo',
+      transformIgnorePatterns,
       resolver: 'react-native-worklets/jest/resolver',
       setupFilesAfterEnv: ['<rootDir>/test/setupScreens.js'],
       // Load gesture-handler's source, as Metro does. In its CommonJS build the worklets plugin

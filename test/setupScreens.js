@@ -19,6 +19,16 @@ jest.mock('react-native-worklets', () => ({
   scheduleOnRN: (callback, ...parameters) => callback(...parameters),
 }));
 
+// The text decoder takes a global `Buffer` as proof that `TextDecoder` is Node's, but here it is
+// Expo's, which knows only UTF-8. Without `Buffer` it loads as it does on the phone.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const nodeBuffer = globalThis.Buffer;
+  globalThis.Buffer = undefined;
+  const decoderModule = jest.requireActual('@exodus/bytes/encoding-lite.js');
+  globalThis.Buffer = nodeBuffer;
+  return decoderModule;
+});
+
 // `App` loads the icon font before the first render. Screens rendered without it must not load it.
 require('@react-native-vector-icons/common').setDynamicLoadingEnabled(false);
 

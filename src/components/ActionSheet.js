@@ -2,13 +2,14 @@ import { ScrollView } from 'react-native';
 
 import { createThemedStyles } from '../styles/createThemedStyles';
 import { BottomSheet } from './BottomSheet';
+import { HelpButton } from './HelpButton';
 import { IconCircle } from './IconCircle';
 import { ListRow } from './ListRow';
 
 /**
  * A menu. A tap calls `onDismiss` and then the action's `onPress`. Other props go to `BottomSheet`.
  * @param {object} props
- * @param {{ label: string, icon: string, description?: string, tone?: import('../styles/theme').Tone, onPress: () => void }[]} props.actions
+ * @param {{ label: string, icon: string, description?: string, tone?: import('../styles/theme').Tone, helpTopic?: string, onPress: () => void }[]} props.actions
  */
 export function ActionSheet({ actions, ...sheetProps }) {
   const styles = useStyles();
@@ -29,7 +30,10 @@ export function ActionSheet({ actions, ...sheetProps }) {
             numberOfLines={3}
             leading={<IconCircle icon={action.icon} tone={action.tone} />}
             onPress={() => runAction(action)}
-            style={styles.row}
+            control={
+              action.helpTopic && <HelpButton topic={action.helpTopic} style={styles.help} />
+            }
+            style={[styles.row, action.helpTopic && styles.rowBeforeHelp]}
           />
         ))}
       </ScrollView>
@@ -39,4 +43,6 @@ export function ActionSheet({ actions, ...sheetProps }) {
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   row: { minHeight: 56, paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
+  rowBeforeHelp: { paddingRight: 0 },
+  help: { marginRight: spacing.sm },
 }));

@@ -17,6 +17,7 @@ import { StateIllustration } from './StateIllustration';
  * @param {string} [props.message]
  * @param {object} [props.action] `Button` props.
  * @param {object} [props.secondaryAction] `Button` props.
+ * @param {object} [props.tertiaryAction] `Button` props.
  * @param {{ label: string, topic: string }} [props.help] A link to a help topic.
  * @param {boolean} [props.compact] Smaller, for a card or a sheet.
  */
@@ -28,6 +29,7 @@ export function EmptyState({
   message,
   action,
   secondaryAction,
+  tertiaryAction,
   help,
   compact,
 }) {
@@ -54,6 +56,7 @@ export function EmptyState({
         <View style={[styles.actions, compact && styles.compactActions]}>
           {action && <Button compact={compact} {...action} />}
           {secondaryAction && <Button variant="tonal" compact={compact} {...secondaryAction} />}
+          {tertiaryAction && <Button variant="tonal" compact={compact} {...tertiaryAction} />}
           {help && <HelpLink compact={compact} {...help} />}
         </View>
       )}

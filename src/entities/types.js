@@ -46,6 +46,7 @@
  * @property {string} tint
  * @property {FieldDefinition[]} fields In editor order.
  * @property {string[]} searchFields
+ * @property {string[]} [matchFields] What identifies an imported row without a code, if not `name`.
  * @property {(record: RecordValues) => string | null | undefined} getLabel
  * @property {(record: EntityRecord, context: SummaryContext) => Array<string | null | false>}
  *   [getSummaryParts] The second line of a row; empty parts are dropped.

@@ -27,6 +27,19 @@ function matchNumber(text, pattern) {
 }
 
 /**
+ * Reads `text` strictly in one notation: the other mark can only group digits.
+ * @param {string} text
+ * @param {string} decimalSeparator
+ * @returns {string | null} Such as `1234.5`, or null when `text` is no number in that notation.
+ */
+export function toPlainNumber(text, decimalSeparator) {
+  const reading = matchNumber(standardizeNumber(text, decimalSeparator), NUMBER_PATTERN);
+  if (!reading) return null;
+  const { sign, whole, fraction } = reading;
+  return `${sign}${whole || '0'}${fraction && `.${fraction}`}`;
+}
+
+/**
  * Parses a typed number without floating-point arithmetic. The mark that is not `decimalSeparator`
  * groups digits; where it cannot (`42,50` in English) it is read as the decimal separator, and
  * where both readings are valid the result is an error.

@@ -9,8 +9,9 @@ import { EmptyState } from '../EmptyState';
  * @param {import('../../hooks/useRecordList').RecordList} props.list
  * @param {() => void} props.onAdd
  * @param {object} [props.secondaryAction] `Button` props.
+ * @param {object} [props.tertiaryAction] `Button` props.
  */
-export function RecordListEmptyState({ list, onAdd, secondaryAction }) {
+export function RecordListEmptyState({ list, onAdd, secondaryAction, tertiaryAction }) {
   const { t } = useTranslation();
   const { entityType, appliedQuery, hasFilters } = list;
   const { icon, tint } = getEntityDefinition(entityType);
@@ -42,6 +43,7 @@ export function RecordListEmptyState({ list, onAdd, secondaryAction }) {
       message={t(`entities.${entityType}.empty`)}
       action={{ icon: 'plus', label: t(`entities.${entityType}.add`), onPress: onAdd }}
       secondaryAction={secondaryAction}
+      tertiaryAction={tertiaryAction}
       help={{ label: t(`entities.${entityType}.howItWorks`), topic: `${entityType}.list` }}
     />
   );

@@ -105,7 +105,8 @@ export function RecordListScaffold({
             <RecordListEmptyState
               list={list}
               onAdd={addRecord}
-              secondaryAction={emptyStateAction ?? listActions.emptyStateAction}
+              secondaryAction={emptyStateAction}
+              tertiaryAction={listActions.emptyStateAction}
             />
           ) : (
             <LoadingState style={!hasAnyRecord && styles.loadingWithoutFilters} />

@@ -29,6 +29,7 @@ export const employee = {
     { name: 'startDate', kind: 'date' },
   ],
   searchFields: ['code', 'firstName', 'lastName', 'email', 'phone'],
+  matchFields: ['firstName', 'lastName'],
   getLabel: ({ firstName, lastName }) => `${firstName ?? ''} ${lastName ?? ''}`.trim(),
   getSummaryParts: ({ code, categoryId }, { getReferenceLabel }) => [
     code,

@@ -12,6 +12,7 @@ export const holiday = {
     { name: 'recurringYearly', kind: 'switch' },
   ],
   searchFields: ['name'],
+  matchFields: ['name', 'date'],
   getLabel: (record) => record.name,
   /** Upcoming holidays come first, nearest first; past ones follow in date order. */
   getSortValue(record, today) {

@@ -12,6 +12,7 @@ export const taxCode = {
   ],
   searchFields: ['code', 'description'],
   rowValueField: 'ratePercent',
+  matchFields: ['description'],
   getLabel: (record) => record.code,
   getSummaryParts: (record) => [record.description],
 };

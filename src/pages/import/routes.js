@@ -1,1 +1,3 @@
-export const routes = [];
+import { ImportScreen } from './ImportScreen';
+
+export const routes = [{ name: 'Import', component: ImportScreen, helpTopic: 'import.screen' }];

@@ -6,12 +6,13 @@ export const MAX_FILE_SIZE_BYTES = 50 * 1024 * 1024;
 /**
  * @param {import('../../platform/createPhoneAdapters').Adapters} adapters
  * @param {string} uri
+ * @param {number} [maxSizeBytes]
  * @returns {Promise<number>} In bytes. Rejects with `file_too_large` or `file_unreadable`.
  */
-export async function checkFileSize({ files }, uri) {
+export async function checkFileSize({ files }, uri, maxSizeBytes = MAX_FILE_SIZE_BYTES) {
   const sizeBytes = await runFileOperation('file_unreadable', () => files.getSize(uri));
-  if (sizeBytes > MAX_FILE_SIZE_BYTES) {
-    throw new FileError('file_too_large', `sizeBytes ${sizeBytes} exceeds ${MAX_FILE_SIZE_BYTES}`);
+  if (sizeBytes > maxSizeBytes) {
+    throw new FileError('file_too_large', `sizeBytes ${sizeBytes} exceeds ${maxSizeBytes}`);
   }
   return sizeBytes;
 }

@@ -30,15 +30,15 @@ export function pickFile(adapters, { source, mimeTypes = ['*/*'] }) {
  * Lets the user pick a file, reads it into memory and removes the picker's copy.
  *
  * @param {Adapters} adapters
- * @param {{ mimeTypes?: string[] }} [options]
+ * @param {{ mimeTypes?: string[], maxSizeBytes?: number }} [options]
  * @returns {Promise<{ name: string, bytes: Uint8Array } | null>} `null` when the user cancels. Rejects with a `FileError`.
  */
-export function pickFileBytes(adapters, { mimeTypes } = {}) {
+export function pickFileBytes(adapters, { mimeTypes, maxSizeBytes } = {}) {
   return runFileOperation('file_unreadable', async () => {
     const file = await pickFile(adapters, { source: 'file', mimeTypes });
     if (!file) return null;
     try {
-      await checkFileSize(adapters, file.uri);
+      await checkFileSize(adapters, file.uri, maxSizeBytes);
       return { name: file.name, bytes: await adapters.files.readBytes(file.uri) };
     } finally {
       await adapters.files.remove(file.uri);

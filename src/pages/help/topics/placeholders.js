@@ -1,7 +1,10 @@
 import fieldLimits from '../../../api/generated/fieldLimits.json';
+import { IMPORT_LIMITS } from '../../../services/import/limits';
 import { getCurrencyDecimals } from '../../../utils/money';
 
 const PLACEHOLDER_PATTERN = /\{\{(money|percent|number|date|time|limit):([^}]+)\}\}/g;
+
+const LIMITS = { ...fieldLimits, import: { file: IMPORT_LIMITS } };
 
 const FORMAT_BY_KIND = {
   money: (majorUnits, { formatMoney, currencyCode }) =>
@@ -12,7 +15,7 @@ const FORMAT_BY_KIND = {
   time: (time, { formatTime }) => formatTime(time),
   limit(path, { formatNumber }) {
     const [schemaName, fieldName, limitName] = path.split('.');
-    return formatNumber(fieldLimits[schemaName][fieldName][limitName]);
+    return formatNumber(LIMITS[schemaName][fieldName][limitName]);
   },
 };
 
