@@ -1,3 +1,5 @@
+import { lightFormat } from 'date-fns/lightFormat';
+
 import { forEachInSlices } from '../../utils/timeSlices';
 import { describeEntry } from '../audit/describeEntry';
 import { iterateAuditEntries } from '../auditEntries';
@@ -19,8 +21,8 @@ const COLUMN_NAMES = [
   'hash',
 ];
 
-/** Returns `2027-01-09 10:15:00`, which spreadsheets read as a date and time. */
-const formatUtcInstant = (instant) => instant?.slice(0, 19).replace('T', ' ');
+/** In the device's time zone, and in a form that spreadsheets read as a date and time. */
+const formatInstant = (instant) => instant && lightFormat(new Date(instant), 'yyyy-MM-dd HH:mm:ss');
 
 const getValueText = (value) => (value?.isEmpty ? '' : value?.text);
 
@@ -30,8 +32,8 @@ function createEntryRows(entry, context) {
   const statusText = description.status !== 'synced' && t(`audit.statuses.${description.status}`);
   const entryCells = {
     sequence: entry.sequence?.toString(),
-    at: formatUtcInstant(entry.at),
-    receivedAt: formatUtcInstant(entry.receivedAt),
+    at: formatInstant(entry.at),
+    receivedAt: formatInstant(entry.receivedAt),
     user: description.userName,
     app: description.appName,
     type: description.typeName,
@@ -71,7 +73,10 @@ export async function createAuditRows(client, filter, context) {
   const entries = [];
   for await (const batch of iterateAuditEntries(client, { filter })) entries.push(...batch);
 
-  const rows = [COLUMN_NAMES.map((name) => context.t(`import.export.auditColumns.${name}`))];
+  const timeZone = context.formatters.getTimeZone();
+  const rows = [
+    COLUMN_NAMES.map((name) => context.t(`import.export.auditColumns.${name}`, { timeZone })),
+  ];
   await forEachInSlices(entries, (entry) => rows.push(...createEntryRows(entry, context)));
   return rows;
 }

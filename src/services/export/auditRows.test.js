@@ -32,13 +32,13 @@ test('each changed field is a row, newest entry first', async () => {
   ]);
 });
 
-test('a row has both times', async () => {
+test("a row has both times, in the device's time zone", async () => {
   const client = await createTestWorkspace();
   await receiveAuditEntries(client, [
     {
       newValues: { city: 'York' },
-      at: '2027-01-02T08:00:05.000Z',
-      receivedAt: '2027-01-04T09:30:00.000Z',
+      at: new Date('2027-01-02T08:00:05').toISOString(),
+      receivedAt: new Date('2027-01-04T09:30:00').toISOString(),
     },
   ]);
 

@@ -9,38 +9,30 @@ import { Card } from '../../../components/Card';
 import { ErrorNotice } from '../../../components/ErrorNotice';
 import { IconCircle } from '../../../components/IconCircle';
 import { useFormatContext } from '../../../hooks/useFormatContext';
-import { usePdfExport } from '../../../hooks/usePdfExport';
 import { useSyncState } from '../../../hooks/useSync';
 import { useToday } from '../../../hooks/useToday';
-import {
-  describeExportScope,
-  exportAuditReport,
-  isHistoryComplete,
-} from '../../../services/reports/auditReport';
+import { describeExportScope, isHistoryComplete } from '../../../services/reports/auditReport';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
 import { spacing } from '../../../styles/tokens';
 
 /**
  * Shows what an export of the trail will cover, and runs it. Closing the sheet cancels the export.
+ * Other props go to `BottomSheet`.
  * @param {object} props
- * @param {boolean} props.visible
  * @param {import('../../../services/audit/auditSelection').AuditSelection} props.selection
+ * @param {object} props.exportJob From `usePdfExport` or `useCsvExport`.
+ * @param {string} props.icon
+ * @param {{ icon: string, label: string, busyLabel: string }} props.button
  * @param {() => void} props.onDismiss
  */
-export function ExportSheet({ visible, selection, onDismiss }) {
+export function ExportSheet({ selection, exportJob, icon, button, onDismiss, ...sheetProps }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const facts = describeExportScope(selection, useToday(), useFormatContext());
-  const progressLabel = t(
-    useSyncState(isHistoryComplete) ? 'reports.generating' : 'reports.audit.waiting',
-  );
-  const { isExporting, errorMessage, startExport, cancelExport } = usePdfExport(
-    async (client, context, signal) => {
-      const pdf = await exportAuditReport(client, selection, context, signal);
-      if (!signal.aborted) onDismiss();
-      return pdf;
-    },
-  );
+  const { isExporting, errorMessage, startExport, cancelExport } = exportJob;
+  const progressLabel = useSyncState(isHistoryComplete)
+    ? button.busyLabel
+    : t('reports.audit.waiting');
 
   const cancelAndClose = () => {
     cancelExport();
@@ -49,18 +41,15 @@ export function ExportSheet({ visible, selection, onDismiss }) {
 
   return (
     <BottomSheet
-      visible={visible}
+      {...sheetProps}
       onDismiss={cancelAndClose}
-      title={t('reports.audit.action')}
-      subtitle={t('reports.audit.destination')}
-      leading={<IconCircle icon="file-export-outline" size={48} />}
-      helpTopic="audit.export"
+      leading={<IconCircle icon={icon} size={48} />}
       closeButton={false}
       footer={
         <>
           <Button
-            icon="file-document-outline"
-            label={isExporting ? progressLabel : t('reports.generate')}
+            icon={button.icon}
+            label={isExporting ? progressLabel : button.label}
             loading={isExporting}
             onPress={startExport}
           />

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '../../../components/ActionSheet';
 import { useWorkspaceClient } from '../../../hooks/useWorkspaceClient';
 import { verifyAuditTrail } from '../../../services/audit/verifyAuditTrail';
-import { ExportSheet } from './ExportSheet';
+import { CsvExportSheet } from './CsvExportSheet';
+import { PdfExportSheet } from './PdfExportSheet';
 import { VerifySheet } from './VerifySheet';
 
 /**
@@ -16,7 +17,8 @@ export function TrailMenu({ visible, selection, onDismiss }) {
   const { t } = useTranslation();
   const client = useWorkspaceClient();
   const verification = useMutation({ mutationFn: () => verifyAuditTrail(client) });
-  const [isExportOpen, setIsExportOpen] = useState(false);
+  const [exportFormat, setExportFormat] = useState(null);
+  const exportProps = { selection, onDismiss: () => setExportFormat(null) };
   const actions = [
     {
       icon: 'shield-check-outline',
@@ -28,7 +30,13 @@ export function TrailMenu({ visible, selection, onDismiss }) {
       icon: 'file-export-outline',
       label: t('reports.audit.action'),
       description: t('reports.audit.description'),
-      onPress: () => setIsExportOpen(true),
+      onPress: () => setExportFormat('pdf'),
+    },
+    {
+      icon: 'file-delimited-outline',
+      label: t('import.export.action'),
+      description: t('import.export.auditDescription'),
+      onPress: () => setExportFormat('csv'),
     },
   ];
 
@@ -40,11 +48,8 @@ export function TrailMenu({ visible, selection, onDismiss }) {
         title={t('audit.title')}
         actions={actions}
       />
-      <ExportSheet
-        visible={isExportOpen}
-        selection={selection}
-        onDismiss={() => setIsExportOpen(false)}
-      />
+      <PdfExportSheet visible={exportFormat === 'pdf'} {...exportProps} />
+      <CsvExportSheet visible={exportFormat === 'csv'} {...exportProps} />
       <VerifySheet verification={verification} />
     </>
   );

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
+import { usePdfExport } from '../../../hooks/usePdfExport';
+import { exportAuditReport } from '../../../services/reports/auditReport';
+import { ExportSheet } from './ExportSheet';
+
+/** @param {{ visible: boolean, selection: import('../hooks/useAuditSelection').AuditSelection, onDismiss: () => void }} props */
+export function PdfExportSheet(props) {
+  const { t } = useTranslation();
+  const exportJob = usePdfExport(async (client, context, signal) => {
+    const pdf = await exportAuditReport(client, props.selection, context, signal);
+    if (!signal.aborted) props.onDismiss();
+    return pdf;
+  });
+
+  return (
+    <ExportSheet
+      {...props}
+      exportJob={exportJob}
+      icon="file-export-outline"
+      title={t('reports.audit.action')}
+      subtitle={t('reports.audit.destination')}
+      helpTopic="audit.export"
+      button={{
+        icon: 'file-document-outline',
+        label: t('reports.generate'),
+        busyLabel: t('reports.generating'),
+      }}
+    />
+  );
+}
