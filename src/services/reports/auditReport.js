@@ -26,8 +26,12 @@ export function isHistoryComplete({ checkpoint }) {
   return checkpoint.auditSequence >= checkpoint.latestSequence;
 }
 
-/** Resolves once the history is complete, or when `signal` aborts. */
-async function waitForHistory({ syncStore }, signal) {
+/**
+ * @param {import('../workspaceClient').WorkspaceClient} client
+ * @param {AbortSignal} signal
+ * @returns {Promise<void>} Resolves once the history is complete, or when `signal` aborts.
+ */
+export async function waitForHistory({ syncStore }, signal) {
   if (isHistoryComplete(syncStore.getState())) return;
   let unsubscribe;
   await new Promise((resolve) => {
