@@ -4,7 +4,9 @@ import { PAPER_SIZES } from '../utils/paperSizes';
 export const PAGE_MARGIN = 40;
 export const FONT_SIZE = 9;
 export const LINE_HEIGHT = 12;
-export const COLUMN_GAP = 8;
+export const COLUMN_GAP = 5;
+/** Added to each column's estimated width, so that a slightly wider font does not wrap every row. */
+export const COLUMN_TOLERANCE = 4;
 export const CELL_PADDING = 5;
 export const RULE_WIDTH = 0.75;
 export const DOT_SIZE = 6.75;

@@ -1,5 +1,5 @@
 import { countCellLines, measureCellWidth, splitCell } from './cells';
-import { CELL_PADDING, COLUMN_GAP, LINE_HEIGHT, RULE_WIDTH } from './pageMetrics';
+import { CELL_PADDING, COLUMN_GAP, COLUMN_TOLERANCE, LINE_HEIGHT, RULE_WIDTH } from './pageMetrics';
 
 /** @typedef {import('./types').Cell} Cell */
 /** @typedef {{ cells: Cell[], height: number }} MeasuredRow */
@@ -30,7 +30,9 @@ function fitColumns(cellWidthsByRow, tableWidth) {
   const sortedWidthsByColumn = cellWidthsByRow[0].map((_, columnIndex) =>
     Uint32Array.from(cellWidthsByRow, (cellWidths) => cellWidths[columnIndex]).sort(),
   );
-  const availableWidth = tableWidth - (sortedWidthsByColumn.length - 1) * COLUMN_GAP;
+  const columnCount = sortedWidthsByColumn.length;
+  const availableWidth =
+    tableWidth - columnCount * COLUMN_TOLERANCE - (columnCount - 1) * COLUMN_GAP;
 
   let widths = sortedWidthsByColumn.map(() => MIN_COLUMN_WIDTH);
   for (const quantile of FITTING_QUANTILES) {
@@ -75,7 +77,7 @@ function splitRow(cells, columnWidths) {
  *
  * @param {Cell[][]} rows At least one.
  * @param {number} tableWidth In points.
- * @returns {{ columnWidths: number[], measuredRows: MeasuredRow[] }} The widths exclude the gaps.
+ * @returns {{ columnWidths: number[], measuredRows: MeasuredRow[] }} The widths are those of the text alone.
  */
 export function layOutTable(rows, tableWidth) {
   const cellWidthsByRow = rows.map((cells) => cells.map(measureCellWidth));
@@ -112,6 +114,6 @@ export function paginateRows(rows, { firstPageHeight, pageHeight }) {
 export function renderColumnGroup(columnWidths) {
   const columns = columnWidths
     .slice(0, -1)
-    .map((width) => `<col style="width:${width + COLUMN_GAP}pt">`);
+    .map((width) => `<col style="width:${width + COLUMN_TOLERANCE + COLUMN_GAP}pt">`);
   return `<colgroup>${columns.join('')}<col></colgroup>`;
 }

@@ -1,14 +1,14 @@
-import { COLUMN_GAP } from './pageMetrics';
+import { COLUMN_GAP, COLUMN_TOLERANCE } from './pageMetrics';
 import { layOutTable, paginateRows } from './tableLayout';
 
 const TABLE_WIDTH = 515;
 
 const createRows = (textRows) => textRows.map((texts) => texts.map((text) => [{ text }]));
 
-test('the columns and their gap fill the table', () => {
+test('the columns, their tolerances and their gap fill the table', () => {
   const { columnWidths } = layOutTable(createRows([['C001', 'Acorn Hardware']]), TABLE_WIDTH);
 
-  expect(columnWidths[0] + COLUMN_GAP + columnWidths[1]).toBe(TABLE_WIDTH);
+  expect(columnWidths[0] + columnWidths[1] + 2 * COLUMN_TOLERANCE + COLUMN_GAP).toBe(TABLE_WIDTH);
 });
 
 test('a row of long values wraps without making typical rows wrap', () => {

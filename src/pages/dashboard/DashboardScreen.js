@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useDeferredValue, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppHeader } from '../../components/AppHeader';
@@ -57,6 +57,8 @@ function DashboardCards({ dashboard }) {
   const styles = useDashboardStyles();
   const scrollViewRef = useRef(null);
   const listCountsOffsetRef = useRef(0);
+  // The longest card starts below the first screenful, so it renders after the others.
+  const lists = useDeferredValue(dashboard.lists, null);
 
   return (
     <FormScrollView ref={scrollViewRef} contentContainerStyle={styles.cards}>
@@ -67,12 +69,14 @@ function DashboardCards({ dashboard }) {
       <CategoryChart categories={dashboard.categories} />
       <ChangeChart changes={dashboard.changes} />
       <UpcomingHolidays holidays={dashboard.holidays} />
-      <ListCounts
-        lists={dashboard.lists}
-        onLayout={({ nativeEvent }) => {
-          listCountsOffsetRef.current = nativeEvent.layout.y - spacing.sm;
-        }}
-      />
+      {lists && (
+        <ListCounts
+          lists={lists}
+          onLayout={({ nativeEvent }) => {
+            listCountsOffsetRef.current = nativeEvent.layout.y - spacing.sm;
+          }}
+        />
+      )}
     </FormScrollView>
   );
 }

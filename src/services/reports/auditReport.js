@@ -9,7 +9,7 @@ import { createGeneratedFact, createPageFrame } from './pageFrame';
 /** @typedef {import('../audit/auditSelection').AuditSelection} AuditSelection */
 /** @typedef {import('./pageFrame').PrintContext} PrintContext */
 
-/** About 1,000 pages. The printer holds the whole document in memory. */
+/** A page holds five to ten entries, and the printer keeps the whole document in memory. */
 export const MAX_EXPORT_ENTRY_COUNT = 10_000;
 
 class TooManyEntriesError extends Error {

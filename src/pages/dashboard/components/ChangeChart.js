@@ -11,11 +11,16 @@ import { DashboardCard } from './DashboardCard';
 const MAX_COLUMN_HEIGHT = 56;
 /** More columns than this leave room only for initials, and for two of the counts. */
 const MAX_WIDE_COLUMN_COUNT = 7;
+/** With more columns than this, only one month of each quarter is named. */
+const MAX_NARROW_COLUMN_COUNT = 13;
+const MONTHS_PER_QUARTER = 3;
 /** The share of the chart's width that keeps two counts from overlapping. */
 const MIN_COUNT_DISTANCE = 0.07;
 /** Wider than a column, so that text stays centered on its column without wrapping. */
 const TEXT_WIDTH = 64;
 const MAX_FONT_SCALE = 1.2;
+/** A no-break space, which keeps the height of the label's line. */
+const BLANK_LABEL = '\u00A0';
 
 /** Returns the indexes of the columns that show their count: all, or the last and the tallest. */
 function selectCountIndexes(columns) {
@@ -26,6 +31,13 @@ function selectCountIndexes(columns) {
   return isApart ? [tallestIndex, lastIndex] : [tallestIndex];
 }
 
+function getAxisLabel(columns, index) {
+  const { shortLabel, narrowLabel } = columns[index];
+  if (columns.length <= MAX_WIDE_COLUMN_COUNT) return shortLabel;
+  if (columns.length <= MAX_NARROW_COLUMN_COUNT) return narrowLabel;
+  return (columns.length - 1 - index) % MONTHS_PER_QUARTER === 0 ? shortLabel : BLANK_LABEL;
+}
+
 /**
  * A column for each month or year, with the current one emphasized.
  * @param {{ changes: import('../hooks/useDashboard').Dashboard['changes'] }} props
@@ -34,7 +46,6 @@ export function ChangeChart({ changes: { title, summary, columns } }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const countIndexes = selectCountIndexes(columns);
-  const isWide = columns.length <= MAX_WIDE_COLUMN_COUNT;
 
   return (
     <DashboardCard
@@ -43,7 +54,7 @@ export function ChangeChart({ changes: { title, summary, columns } }) {
       trailing={<ChangeSummary summary={summary} />}
     >
       <View style={styles.chart}>
-        {columns.map(({ key, label, shortLabel, narrowLabel, count, countText, ratio }, index) => (
+        {columns.map(({ key, label, count, countText, ratio }, index) => (
           <View
             key={key}
             accessible
@@ -59,7 +70,7 @@ export function ChangeChart({ changes: { title, summary, columns } }) {
                 index < columns.length - 1 && styles.pastColumn,
               ]}
             />
-            <ChartText>{isWide ? shortLabel : narrowLabel}</ChartText>
+            <ChartText>{getAxisLabel(columns, index)}</ChartText>
           </View>
         ))}
       </View>
@@ -114,7 +125,7 @@ const useStyles = createThemedStyles(({ colors, opacity, sizes, spacing }) => ({
   chart: {
     flexDirection: 'row',
     alignItems: 'flex-end',
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.lg,
     paddingBottom: spacing.sm,
   },
   slot: { flex: 1, alignItems: 'center', gap: spacing.xs },
