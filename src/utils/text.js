@@ -113,18 +113,3 @@ export function createSearchMatcher(query) {
     return true;
   };
 }
-
-/**
- * Returns the first letter or digit of the first two words of `name`, in upper case.
- * @param {string} name
- * @returns {string}
- */
-export function getInitials(name) {
-  return name
-    .split(/\s+/)
-    .map((word) => word.match(/[\p{L}\p{N}]/u)?.[0])
-    .filter(Boolean)
-    .slice(0, 2)
-    .join('')
-    .toUpperCase();
-}

@@ -12,7 +12,7 @@ import { useRecords, useSettings } from '../../../hooks/useRecords';
 import { useMembership } from '../../../hooks/useSync';
 import { findDefaultSettings } from '../../../services/colors/colorDefaults';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
-import { getSaveErrorMessage } from '../../../utils/saveErrorMessage';
+import { getSaveErrorMessage } from '../../../utils/errorMessage';
 import { useUsageCounts } from '../hooks/useUsageCounts';
 
 /**

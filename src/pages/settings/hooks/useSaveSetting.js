@@ -7,7 +7,7 @@ import { useWorkspaceClient } from '../../../hooks/useWorkspaceClient';
 import { resolveLanguage } from '../../../locales/i18n';
 import { getSettings } from '../../../services/queryRecords';
 import { saveSettings } from '../../../services/settings';
-import { getSaveErrorMessage } from '../../../utils/saveErrorMessage';
+import { getSaveErrorMessage } from '../../../utils/errorMessage';
 
 /**
  * @param {string} fieldName

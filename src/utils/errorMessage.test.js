@@ -1,5 +1,5 @@
 import { createTranslator } from '../locales/i18n';
-import { getSaveErrorMessage } from './saveErrorMessage';
+import { getSaveErrorMessage } from './errorMessage';
 
 const t = createTranslator('en');
 
