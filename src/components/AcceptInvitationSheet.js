@@ -31,6 +31,7 @@ export function AcceptInvitationSheet({ invitation, onDismiss }) {
       leading={invitation && <Avatar name={invitation.workspaceName} tone="primary" size={48} />}
       title={invitation?.workspaceName}
       subtitle={invitation && t(`auth.invitations.invitedAs.${invitation.role}`, invitation)}
+      helpTopic="auth.invitations"
       form={form}
       submitLabel={t('auth.invitations.join')}
     >

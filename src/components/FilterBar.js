@@ -13,7 +13,7 @@ const FADE_WIDTH = 12;
  * A horizontally scrolling row of `FilterChip`s between the header and a list.
  * @param {object} props
  * @param {{ label: string, accessibilityLabel: string, onPress: () => void }} [props.sort]
- * @param {string} [props.helpTopic]
+ * @param {string} props.helpTopic
  */
 export function FilterBar({ sort, helpTopic, children }) {
   const styles = useStyles();
@@ -32,18 +32,14 @@ export function FilterBar({ sort, helpTopic, children }) {
         <ScrollFade horizontal size={FADE_WIDTH} />
       </View>
       {sort && (
-        <Touchable
-          aria-label={sort.accessibilityLabel}
-          onPress={sort.onPress}
-          style={[styles.sort, !helpTopic && styles.sortAtEdge]}
-        >
+        <Touchable aria-label={sort.accessibilityLabel} onPress={sort.onPress} style={styles.sort}>
           <Icon name="swap-vertical" size={18} />
           <AppText variant="bodySmall" weight="medium" color="textSecondary">
             {sort.label}
           </AppText>
         </Touchable>
       )}
-      {helpTopic && <HelpButton topic={helpTopic} />}
+      <HelpButton topic={helpTopic} />
     </View>
   );
 }
@@ -60,5 +56,4 @@ const useStyles = createThemedStyles(({ sizes, spacing }) => ({
     gap: spacing.xs,
     paddingLeft: spacing.xs,
   },
-  sortAtEdge: { paddingRight: spacing.lg },
 }));

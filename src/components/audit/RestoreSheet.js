@@ -41,7 +41,7 @@ export function RestoreSheet({ draft, title, onDismiss, onRestored }) {
     onSuccess(restoredRecord) {
       haptics.notifySuccess();
       showToast({
-        message: t('audit.restore.restored', { name: getRecordName(restoredRecord, t) }),
+        message: t('records.toasts.restored', { name: getRecordName(restoredRecord, t) }),
       });
       onDismiss();
       onRestored?.();
@@ -64,7 +64,7 @@ export function RestoreSheet({ draft, title, onDismiss, onRestored }) {
       footer={
         <>
           <Button
-            label={t('audit.restore.confirm')}
+            label={t('records.actions.restore')}
             disabled={fields.length === 0 || errors.length > 0}
             loading={restore.isPending}
             onPress={() => restore.mutate()}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '../../hooks/useAdapters';
 import { useSettings } from '../../hooks/useRecords';
+import { MAX_FILE_SIZE_MEGABYTES } from '../../services/files/fileSize';
 import { getImageQualityLevel } from '../../utils/images';
 import { ActionSheet } from '../ActionSheet';
 import { AppText } from '../AppText';
@@ -33,7 +34,10 @@ export function FileSourceSheets({ openSheet, title, helpTopic, onSelect, onDism
         actions={Object.entries(ICONS_BY_SOURCE).map(([source, icon]) => ({
           icon,
           label: t(`documents.sources.${source}`),
-          description: t(`documents.sources.${source}Description`, { maxSide }),
+          description: t(`documents.sources.${source}Description`, {
+            maxSide,
+            maxMegabytes: MAX_FILE_SIZE_MEGABYTES,
+          }),
           onPress: () => onSelect(source),
         }))}
         onDismiss={onDismiss}

@@ -38,7 +38,7 @@ function useHasAnyRecord({ entityType, totalCount }) {
  * @param {import('react').ComponentType} [props.Row] Replaces `RecordRow`, and takes its props.
  * @param {number} [props.dividerInset] For a `Row` whose leading element is not 40 dp wide.
  * @param {import('react').ReactNode} [props.filters] Replaces `RecordFilters`.
- * @param {string} [props.filterHelpTopic] For `filters` that open no sheet with help of its own.
+ * @param {string} [props.filterHelpTopic] The topic that explains `filters`.
  * @param {() => void} [props.onAdd] Replaces opening an empty editor.
  * @param {object} [props.emptyStateAction] `Button` props of the empty state's second button.
  * @param {(record: object) => object | undefined} [props.getInUseAction] Returns a further action
@@ -49,7 +49,7 @@ export function RecordListScaffold({
   Row,
   dividerInset,
   filters,
-  filterHelpTopic,
+  filterHelpTopic = 'records.filters',
   onAdd,
   emptyStateAction,
   getInUseAction,

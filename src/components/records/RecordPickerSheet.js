@@ -127,7 +127,7 @@ function RecordOption({ record, isDefault, ...radioProps }) {
   const { summary, value, color } = useRecordSummary(record);
   const descriptionParts = [
     isDefault && t('records.tags.default'),
-    !record.active && t('records.tags.inactive'),
+    !record.active && t('records.status.inactive'),
     value,
     summary,
   ];

@@ -10,6 +10,6 @@ export function RecordStatusTag({ record, hasFailedChange }) {
   const { t } = useTranslation();
   if (hasFailedChange)
     return <Tag tone="error" icon="alert-circle-outline" label={t('records.tags.failed')} />;
-  if (record.deleted) return <Tag label={t('records.tags.deleted')} />;
-  return record.active ? null : <Tag label={t('records.tags.inactive')} />;
+  if (record.deleted) return <Tag label={t('records.status.deleted')} />;
+  return record.active ? null : <Tag label={t('records.status.inactive')} />;
 }

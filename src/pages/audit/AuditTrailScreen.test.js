@@ -147,6 +147,14 @@ describe('filters', () => {
     expect(listNames()).toEqual(['Acorn']);
   });
 
+  test('the filter bar has help', async () => {
+    await renderTwoEntries();
+
+    await pressButton('Help: Audit trail filters');
+
+    expect(screen.getByText(/has to match every filter/)).toBeOnTheScreen();
+  });
+
   test.each([
     ['All lists', 'Help: Filter by list'],
     ['All users', 'Help: Filter by user'],

@@ -83,6 +83,12 @@ describe('with three customers', () => {
     expect(listNames()).toEqual(expectedNames);
   });
 
+  test('the filter bar has help', async () => {
+    await pressButton('Help: Filters and sort order');
+
+    expect(screen.getByText(/has to match every filter/)).toBeOnTheScreen();
+  });
+
   test.each(['Category', 'Color', 'Status'])('the %s filter has help', async (filterName) => {
     await pressButton(filterName);
 

@@ -23,7 +23,7 @@ export function SettingsScreen({ navigation }) {
   const isReady = useAreRecordsLoaded() && settings !== null;
   const accountAction = {
     icon: 'account-circle-outline',
-    label: t('settings.account'),
+    label: t('team.account.title'),
     onPress: () => navigation.navigate('Account'),
   };
 

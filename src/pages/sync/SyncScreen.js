@@ -47,7 +47,7 @@ export function SyncScreen() {
           hiddenCount > 0 && (
             <Button
               variant="text"
-              label={t('sync.showMore', { hiddenCount })}
+              label={t('sync.showMore', { count: hiddenCount })}
               onPress={() => showMore(key)}
               style={styles.showMore}
             />

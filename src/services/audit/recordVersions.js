@@ -62,7 +62,7 @@ export function describeRecordVersion({ record, recordLabels, changedFieldNames 
     name: 'active',
     label: context.t('audit.version.status'),
     value: {
-      text: context.t(`audit.version.statuses.${getStatus(active, deleted)}`),
+      text: context.t(`records.status.${getStatus(active, deleted)}`),
       isEmpty: false,
     },
     isChanged: changedFieldNames.includes('active') || changedFieldNames.includes('deleted'),

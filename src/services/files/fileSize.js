@@ -1,7 +1,8 @@
 import { FileError, runFileOperation } from './FileError';
 
 /** The server's limit. Its early 413 often arrives as a broken connection, so the device checks too. */
-export const MAX_FILE_SIZE_BYTES = 50 * 1024 * 1024;
+export const MAX_FILE_SIZE_MEGABYTES = 50;
+export const MAX_FILE_SIZE_BYTES = MAX_FILE_SIZE_MEGABYTES * 1024 * 1024;
 
 /**
  * @param {import('../../platform/createPhoneAdapters').Adapters} adapters

@@ -23,7 +23,7 @@ export function EntryNotice({ entry, description: { flagText, status } }) {
         title={getFailureReason(entry.outboxItem.error, t)}
         message={t('audit.entry.failedMessage')}
         action={{
-          label: t('audit.entry.openSync'),
+          label: t('sync.open'),
           onPress: () => navigation.navigate('Sync', undefined, { pop: true }),
         }}
         style={styles.stacked}

@@ -74,6 +74,6 @@ export function EntryOverview({ entry, description }) {
 const useStyles = createThemedStyles(({ spacing }) => ({
   facts: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   fact: { flexDirection: 'row' },
-  label: { minWidth: 52, paddingRight: spacing.sm },
+  label: { minWidth: 76, paddingRight: spacing.sm },
   value: { flex: 1 },
 }));

@@ -32,7 +32,7 @@ export function TrailFilters({ selectionState: { selection, labels, updateSelect
 
   return (
     <>
-      <FilterBar>
+      <FilterBar helpTopic="audit.filters">
         {FILTERS.map(({ name, isApplied }) => (
           <FilterChip
             key={name}

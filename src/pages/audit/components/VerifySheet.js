@@ -82,7 +82,7 @@ export function VerifySheet({ verification }) {
             tone="warning"
             message={t('audit.verify.replacedMessage')}
             action={{
-              label: t('audit.entry.openSync'),
+              label: t('sync.open'),
               onPress: () => navigation.navigate('Sync'),
             }}
           />

@@ -48,6 +48,7 @@ export function RegionOptions({ control }) {
         onDismiss={() => setIsSheetOpen(false)}
         title={getFieldLabel('settings', 'currencyCode', t)}
         subtitle={t('auth.setup.currencySubtitle')}
+        helpTopic="settings.currencyCode"
         searchPlaceholder={t('auth.setup.searchCurrency')}
         options={CURRENCY_OPTIONS}
         value={currency.field.value}

@@ -27,7 +27,7 @@ export function ColorRow({ record, accessibilityActions, onAccessibilityAction, 
   const defaultSettings = findDefaultSettings(useSettings(), record.id);
   // A screen reader treats the row as one element, so the link is also one of its actions.
   const usageActions =
-    usageCount !== undefined ? [{ name: 'showUses', label: t('colors.showUses') }] : [];
+    usageCount !== undefined ? [{ name: 'showUses', label: t('records.referrers.title') }] : [];
 
   return (
     <RecordRow

@@ -53,7 +53,7 @@ function SimilarColorNotice({ hex, color, usageCount }) {
   const details = [
     color.hex,
     formatUsageCount(usageCount, t),
-    !color.active && t('records.tags.inactive'),
+    !color.active && t('records.status.inactive'),
   ];
 
   return (

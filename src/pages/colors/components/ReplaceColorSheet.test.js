@@ -68,7 +68,7 @@ test('an office user is told that only an admin replaces a default', async () =>
 
   await pressButton('Replace with…');
 
-  expect(screen.getByText(/only an administrator can replace it/)).toBeOnTheScreen();
+  expect(screen.getByText(/only an admin can replace it/)).toBeOnTheScreen();
   expect(screen.queryByRole('radio')).toBeNull();
 });
 

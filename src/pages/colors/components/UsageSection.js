@@ -24,7 +24,7 @@ export function UsageSection({ color, usageCount, replaceAction }) {
       <Card dividerInset={spacing.lg}>
         <SettingRow
           chevron
-          label={t('colors.showUses')}
+          label={t('records.referrers.title')}
           value={formatUsageCount(usageCount, t)}
           helpTopic="records.referrers"
           onPress={() => openReferrers(color)}

@@ -1,10 +1,7 @@
-import fieldLimits from '../../../api/generated/fieldLimits.json';
-import { IMPORT_LIMITS } from '../../../services/import/limits';
 import { getCurrencyDecimals } from '../../../utils/money';
+import { getLimit } from './limits';
 
 const PLACEHOLDER_PATTERN = /\{\{(money|percent|number|date|time|limit):([^}]+)\}\}/g;
-
-const LIMITS = { ...fieldLimits, import: { file: IMPORT_LIMITS } };
 
 const FORMAT_BY_KIND = {
   money: (majorUnits, { formatMoney, currencyCode }) =>
@@ -13,10 +10,7 @@ const FORMAT_BY_KIND = {
   number: (value, { formatNumber }) => formatNumber(Number(value)),
   date: (calendarDate, { formatDate }) => formatDate(calendarDate),
   time: (time, { formatTime }) => formatTime(time),
-  limit(path, { formatNumber }) {
-    const [schemaName, fieldName, limitName] = path.split('.');
-    return formatNumber(LIMITS[schemaName][fieldName][limitName]);
-  },
+  limit: (path, { formatNumber }) => formatNumber(getLimit(path)),
 };
 
 /**

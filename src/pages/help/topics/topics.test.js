@@ -22,6 +22,8 @@ test.each([
   ['{{date:2027-12-25}}', { languageTag: 'en-US' }, 'Dec 25, 2027'],
   ['From {{time:19:00}} to {{time:22:30}}', {}, 'From 19:00 to 22:30'],
   ['{{limit:customer.notes.maxLength}}', {}, '2,000'],
+  ['{{limit:imageQuality.low.maxSide}}', {}, '1,024'],
+  ['{{limit:file.maxMegabytes}}', {}, '50'],
 ])('%s with %j is formatted as %s', (text, options, expectedText) => {
   expect(formatPlaceholders(text, createContext(options).formatters)).toBe(expectedText);
 });

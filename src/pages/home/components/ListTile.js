@@ -34,7 +34,7 @@ export function ListTile({ entityType, style }) {
         </AppText>
         <View style={styles.countRow}>
           <AppText variant="bodySmall" color="textSecondary">
-            {preview ? formatNumber(count) : t('home.recordCount', { count })}
+            {preview ? formatNumber(count) : t('records.count', { count })}
           </AppText>
           {preview}
         </View>

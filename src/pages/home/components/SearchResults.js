@@ -66,7 +66,7 @@ export function SearchResults({ query }) {
           <EmptyState
             icon="magnify"
             tone="neutral"
-            title={t('home.search.noMatchesTitle')}
+            title={t('records.noMatches.title')}
             message={t('common.noMatches', { query })}
             help={{ label: t('home.search.howItWorks'), topic: 'home.search' }}
           />

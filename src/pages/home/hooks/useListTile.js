@@ -26,7 +26,7 @@ export function useListTile(entityType) {
     count,
     accessibilityLabel: t('common.labelWithValue', {
       label: title,
-      value: t('home.recordCount', { count }),
+      value: t('records.count', { count }),
     }),
     openList: () => navigation.navigate(name, params),
   };

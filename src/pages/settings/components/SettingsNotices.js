@@ -26,7 +26,7 @@ export function SettingsNotices({ settings }) {
           tone="error"
           title={t('records.editor.failedTitle')}
           message={getErrorMessage(failedItem.error, t)}
-          action={{ label: t('settings.openSync'), onPress: () => navigation.navigate('Sync') }}
+          action={{ label: t('sync.open'), onPress: () => navigation.navigate('Sync') }}
           style={styles.notice}
         />
       )}

@@ -23,7 +23,7 @@ export function HistoryChangedRow({ item: notice, actions }) {
           : t('sync.historyChanged.noneMissing')
       }
       explanation={t('sync.historyChanged.message')}
-      buttons={[{ label: t('sync.dismiss'), onPress: () => actions.dismissNotices([notice]) }]}
+      buttons={[{ label: t('common.dismiss'), onPress: () => actions.dismissNotices([notice]) }]}
     />
   );
 }

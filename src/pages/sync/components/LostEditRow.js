@@ -33,7 +33,7 @@ export function LostEditRow({ item: notice, actions }) {
       label: t('sync.lostEdit.useMine'),
       onPress: () => actions.showLostEdit(notice),
     },
-    { label: t('sync.dismiss'), onPress: () => actions.dismissNotices([notice]) },
+    { label: t('common.dismiss'), onPress: () => actions.dismissNotices([notice]) },
   ];
 
   return (

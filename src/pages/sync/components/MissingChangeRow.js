@@ -27,7 +27,7 @@ export function MissingChangeRow({ item: notice, actions }) {
           label: t('sync.missingChange.showValues'),
           onPress: () => actions.showMissingEntry(entry),
         },
-        { label: t('sync.dismiss'), onPress: () => actions.dismissNotices([notice]) },
+        { label: t('common.dismiss'), onPress: () => actions.dismissNotices([notice]) },
       ]}
     />
   );

@@ -21,6 +21,7 @@ export function MissingChangeSheet({ entry, onDismiss }) {
       overline={[typeName, eventLabel, userName].join(' · ')}
       title={title}
       subtitle={context.formatters.formatInstant(entry.at)}
+      helpTopic="sync.missingChange"
       leading={<EventIcon event={event} />}
     >
       <FieldChangeTable outlined fields={fields} />

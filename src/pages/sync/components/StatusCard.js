@@ -26,6 +26,14 @@ function getState({ connection, pendingCount, failedCount }) {
   return connection === 'online' ? 'synced' : connection;
 }
 
+function getStatusText(state, { pendingCount, failedCount }, t) {
+  const pendingText = t('sync.status.pending', { count: pendingCount });
+  const failedText = t('sync.status.failed', { count: failedCount });
+  if (state === 'pending') return pendingText;
+  if (state === 'failed') return failedText;
+  return t(`sync.status.${state}`, { pendingText, failedText });
+}
+
 /** @param {{ pendingCount: number, failedCount: number }} props */
 export function StatusCard({ pendingCount, failedCount }) {
   const { t } = useTranslation();
@@ -47,7 +55,7 @@ export function StatusCard({ pendingCount, failedCount }) {
         <IconCircle {...APPEARANCES[connection === 'offline' ? 'offline' : state]} />
         <View style={styles.texts}>
           <AppText variant="title">
-            {t(`sync.status.${state}`, { pendingCount, failedCount })}
+            {getStatusText(state, { pendingCount, failedCount }, t)}
           </AppText>
           <AppText variant="bodySmall" color="textSecondary">
             {details.filter(Boolean).join(' · ')}

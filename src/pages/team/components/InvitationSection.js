@@ -67,6 +67,7 @@ export function InvitationSection({ invitations }) {
           overline={t('team.invitations.invitedBy', { name: selectedInvitation.invitedByName })}
           title={t('team.invitations.menuTitle')}
           subtitle={selectedInvitation.email}
+          helpTopic="team.invitations"
           actions={actions}
         />
       )}
