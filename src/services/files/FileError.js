@@ -3,12 +3,13 @@ export class FileError extends Error {
   /**
    * @param {string} code
    * @param {string} message
-   * @param {{ cause?: unknown }} [options]
+   * @param {{ cause?: unknown, params?: object }} [options] `params` are interpolated into the user's message.
    */
   constructor(code, message, options) {
     super(message, options);
     this.name = 'FileError';
     this.code = code;
+    this.params = options?.params;
   }
 }
 

@@ -1,8 +1,10 @@
 import { FileError, runFileOperation } from './FileError';
 
+const MEGABYTE = 1024 * 1024;
+
 /** The server's limit. Its early 413 often arrives as a broken connection, so the device checks too. */
 export const MAX_FILE_SIZE_MEGABYTES = 50;
-export const MAX_FILE_SIZE_BYTES = MAX_FILE_SIZE_MEGABYTES * 1024 * 1024;
+export const MAX_FILE_SIZE_BYTES = MAX_FILE_SIZE_MEGABYTES * MEGABYTE;
 
 /**
  * @param {import('../../platform/createPhoneAdapters').Adapters} adapters
@@ -13,7 +15,9 @@ export const MAX_FILE_SIZE_BYTES = MAX_FILE_SIZE_MEGABYTES * 1024 * 1024;
 export async function checkFileSize({ files }, uri, maxSizeBytes = MAX_FILE_SIZE_BYTES) {
   const sizeBytes = await runFileOperation('file_unreadable', () => files.getSize(uri));
   if (sizeBytes > maxSizeBytes) {
-    throw new FileError('file_too_large', `sizeBytes ${sizeBytes} exceeds ${maxSizeBytes}`);
+    throw new FileError('file_too_large', `sizeBytes ${sizeBytes} exceeds ${maxSizeBytes}`, {
+      params: { maxMegabytes: maxSizeBytes / MEGABYTE },
+    });
   }
   return sizeBytes;
 }
