@@ -88,6 +88,8 @@ test('import file problems', async ({ openDevice, account }) => {
   await captureWithText(page, 'This file isn’t UTF-8', 'import-encoding');
   await getButton(page, /^Windows-1252/).tap();
   await captureWithText(page, 'No column for: Name', 'import-columns-unmatched');
+  await getButton(page, 'Back').tap();
+  await capture(page, 'import-file-kept');
 });
 
 test('import progress', async ({ openDevice, account }) => {

@@ -134,6 +134,16 @@ describe('the columns step', () => {
     expect(listCustomers()).toMatchObject([{ name: 'Acorn', phone: '111' }]);
   });
 
+  test('keeps a chosen field after going back', async () => {
+    await openFile('Company,Fax\nAcorn,111');
+    await chooseOption('Fax: Not used', 'Phone');
+
+    await pressButton('Back');
+    await pressButton('Continue with the previous file');
+
+    expect(screen.getByRole('button', { name: 'Fax: Phone' })).toBeOnTheScreen();
+  });
+
   test('does not continue without a name or a code', async () => {
     await openFile('Firma,City\nAcorn,York');
 

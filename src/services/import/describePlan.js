@@ -9,19 +9,22 @@ import { sanitizeText } from '../../utils/text';
 import { describeFields } from '../audit/describeEntry';
 import { getRecord } from '../queryRecords';
 
-const MAX_SUMMARY_LENGTH = 80;
+const DEFAULT_SUMMARY_LENGTH = 80;
+/** A value up to this length, such as a phone number, is not split over two lines. */
+const MAX_UNBROKEN_LENGTH = 24;
 
 /** @typedef {import('i18next').TFunction} Translate */
 /** @typedef {import('./types').PlannedRow} PlannedRow */
 
 /**
  * @param {string[]} cells
+ * @param {number} [maxLength]
  * @returns {string} One short line, however many and however long the cells are.
  */
-export function summarizeCells(cells) {
-  const text = cells.filter(Boolean).slice(0, MAX_SUMMARY_LENGTH).join(' · ');
-  const summary = sanitizeText(text.slice(0, MAX_SUMMARY_LENGTH)).replace(/\s+/g, ' ');
-  return text.length > MAX_SUMMARY_LENGTH ? `${summary}…` : summary;
+export function summarizeCells(cells, maxLength = DEFAULT_SUMMARY_LENGTH) {
+  const text = cells.filter(Boolean).slice(0, maxLength).join(' · ');
+  const summary = sanitizeText(text.slice(0, maxLength)).replace(/\s+/g, ' ');
+  return text.length > maxLength ? `${summary}…` : summary;
 }
 
 /**
@@ -120,6 +123,7 @@ export function summarizeNewRow(client, plan, plannedRow, context) {
       typeof record[name] === 'boolean'
         ? context.t('common.labelWithValue', { label, value: text })
         : text,
-    );
+    )
+    .map((text) => (text.length > MAX_UNBROKEN_LENGTH ? text : text.replace(/ /g, '\u00a0')));
   return texts.join(' · ') || getEntityName(entityType, context.t);
 }

@@ -21,8 +21,8 @@ export function FileStep({ flow }) {
 /** @param {StepProps} props */
 export function FileFooter({ flow }) {
   const { t } = useTranslation();
-  const { fileError, isBusy } = flow;
-  const idleLabel = t(fileError ? 'import.file.chooseAnother' : 'import.file.choose');
+  const { fileError, isBusy, table } = flow;
+  const idleLabel = t(fileError || table ? 'import.file.chooseAnother' : 'import.file.choose');
 
   return (
     <BottomBar note={t('import.file.limits', IMPORT_LIMITS)}>
@@ -33,6 +33,13 @@ export function FileFooter({ flow }) {
         loading={isBusy}
         onPress={flow.chooseFile}
       />
+      {table && (
+        <Button
+          variant="text"
+          label={t('import.file.keep')}
+          onPress={() => flow.returnToStep('columns')}
+        />
+      )}
     </BottomBar>
   );
 }

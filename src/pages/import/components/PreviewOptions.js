@@ -10,6 +10,8 @@ import { spacing } from '../../../styles/tokens';
 import { useAnswerOptions } from '../hooks/useAnswerOptions';
 import { useImportStyles } from '../styles/ImportStyles';
 
+const MAX_CATEGORY_LIST_LENGTH = 300;
+
 /**
  * The choices behind the preview. Changing one checks the rows again.
  * @param {{ flow: import('../hooks/useImportFlow').ImportFlow }} props
@@ -26,7 +28,7 @@ export function PreviewOptions({ flow }) {
       {missingCategoryNames.length > 0 && (
         <SwitchRow
           label={t('import.preview.createCategories', { count: missingCategoryNames.length })}
-          description={summarizeCells(missingCategoryNames)}
+          description={summarizeCells(missingCategoryNames, MAX_CATEGORY_LIST_LENGTH)}
           checked={flow.createsCategories}
           helpTopic="import.categories"
           onChange={(createsCategories) => showPreview({ createsCategories })}

@@ -80,13 +80,14 @@ function QuestionCard({ question, answer, onAnswer }) {
 /** @param {StepProps} props */
 export function QuestionsFooter({ flow }) {
   const { t } = useTranslation();
+  const count = Object.values(flow.answers).filter((answer) => !answer).length;
 
   return (
     <StepFooter
-      note={t('import.questions.note')}
+      note={count > 0 ? t('import.questions.unanswered', { count }) : t('import.questions.note')}
       label={t(flow.isBusy ? 'import.checking' : 'import.continue')}
       loading={flow.isBusy}
-      disabled={!Object.values(flow.answers).every(Boolean)}
+      disabled={count > 0}
       onPress={() => flow.showPreview()}
       onBack={() => flow.returnToStep('columns')}
     />

@@ -27,7 +27,7 @@ export function SaveStep({ flow }) {
   const isComplete = run.status === 'complete';
 
   return (
-    <FormScrollView contentContainerStyle={styles.stack}>
+    <FormScrollView contentContainerStyle={[styles.stack, !isComplete && styles.centered]}>
       <RunStatusCard run={run} rowCount={countRowsToSave(plan)} />
       {run.error && (
         <Notice

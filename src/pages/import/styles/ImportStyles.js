@@ -3,6 +3,7 @@ import { createThemedStyles } from '../../../styles/createThemedStyles';
 /** The styles that the steps share. */
 export const useImportStyles = createThemedStyles(({ spacing }) => ({
   stack: { gap: spacing.md },
+  centered: { justifyContent: 'center' },
   followingCard: { marginTop: spacing.md },
   cardAboveList: { marginBottom: spacing.sm },
   intro: { gap: spacing.xs, paddingHorizontal: spacing.xs, paddingTop: spacing.xs },
