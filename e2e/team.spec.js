@@ -86,6 +86,19 @@ test('a removed member shares unsynced changes', async ({ account, backend, open
   expect(await readFile(await (await download).path(), 'utf8')).toContain('Name: Northwind Bakery');
 });
 
+test('a removed member stays locked out after an offline restart', async ({
+  account,
+  backend,
+  openDevice,
+}) => {
+  const { page, goOffline } = await openRemovedDevice({ account, backend, openDevice });
+
+  await goOffline();
+  await page.reload();
+
+  await expect(page.getByText('You’re no longer a member')).toBeVisible();
+});
+
 test('a cleared workspace stays gone after a restart', async ({ account, backend, openDevice }) => {
   const { page } = await openRemovedDevice({ account, backend, openDevice });
 

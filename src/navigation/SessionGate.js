@@ -10,6 +10,7 @@ import { useSignInLinks } from '../pages/auth/hooks/useSignInLinks';
 import { restoreSession } from '../services/session/restoreSession';
 import { closeOpenWorkspace, createSessionClient } from '../services/session/sessionClient';
 import { selectSessionPhase } from '../stores/sessionStore';
+import { MEMBERSHIP_ERROR_CODES } from '../sync/syncCycle';
 import { AUTH_ROUTES, WORKSPACE_ROUTES } from './routes';
 import { StackNavigator } from './StackNavigator';
 
@@ -61,7 +62,7 @@ function WorkspaceNavigator() {
 }
 
 function selectWorkspacePhase({ accessError, checkpoint }) {
-  if (accessError === 'member_removed' || accessError === 'forbidden') return 'accessLost';
+  if (MEMBERSHIP_ERROR_CODES.includes(accessError)) return 'accessLost';
   return checkpoint.hasRecords ? 'ready' : 'firstSync';
 }
 

@@ -32,6 +32,8 @@ export function createWorkspaceClient({ adapters, session }) {
     session,
     /** Aborted when the workspace closes. */
     abortController,
+    /** Set once closing has finished. The storage may then be cleared, or belong to a new client. */
+    isClosed: false,
     api: createApiClient({
       serverUrl: session.serverUrl,
       token: session.token,
@@ -66,14 +68,16 @@ export async function openWorkspace(client) {
   client.storage = await client.storageSlots.openActive();
   const { summary, checkpoint } = await readStartupData(client.storage);
   if (summary) client.recordsStore.setState({ summary });
-  if (checkpoint) client.syncStore.setState({ checkpoint });
+  if (checkpoint) {
+    client.syncStore.setState({ checkpoint, accessError: checkpoint.membershipError ?? null });
+  }
   client.filesStore.setState({ uploads: await client.fileStorage.readUploads() });
   // A failure reaches the screens as the records store's `loadError`.
   loadRecords(client).catch(() => {});
 }
 
 /**
- * Stops sync, cancels requests and waits for running writes.
+ * Stops sync, cancels requests, waits for running writes and refuses later ones.
  *
  * @param {WorkspaceClient} client
  * @returns {Promise<void>}
@@ -84,7 +88,9 @@ export async function closeWorkspace(client) {
   await Promise.allSettled(client.activeDownloads.values());
   await client.enqueueUploadCycle(() => {});
   await client.enqueueUploadWrite(() => {});
-  await client.enqueueTask(() => {});
+  await client.enqueueTask(() => {
+    client.isClosed = true;
+  });
 }
 
 /**

@@ -9,7 +9,7 @@ import { confirmOutbox } from '../../test/serverResponses';
 import { loadRecords } from '../sync/loadRecords';
 import { listOutboxItems } from '../sync/outbox';
 import { getSettings, listRecords } from './queryRecords';
-import { clearWorkspace, countUnsyncedItems } from './workspaceClient';
+import { clearWorkspace, closeWorkspace, countUnsyncedItems } from './workspaceClient';
 
 let workspace;
 beforeEach(async () => {
@@ -74,6 +74,12 @@ test('clearing a workspace leaves nothing in storage', async () => {
   await clearWorkspace(workspace);
 
   expect(workspace.adapters.storage.getNames()).toEqual([]);
+});
+
+test('a closed workspace refuses a late save', async () => {
+  await closeWorkspace(workspace);
+
+  await expect(createCustomer(workspace)).rejects.toThrow('is closed');
 });
 
 test('a tombstone that could not be removed does not bring its change back', async () => {

@@ -3,11 +3,20 @@ import { createJsonStorage } from './jsonStorage';
 const STORAGE_NAME = 'registra-session';
 const SESSION_KEY = 'session';
 const TOKEN_KEY = 'registra.sessionToken';
+const STORED_PROPERTIES = [
+  'serverUrl',
+  'user',
+  'workspaces',
+  'invitations',
+  'localAccounts',
+  'mailRequest',
+  'clearedWorkspaceName',
+];
 
 /**
  * @typedef {Pick<
  *   import('../stores/sessionStore').SessionState,
- *   'serverUrl' | 'user' | 'workspaces' | 'invitations' | 'localAccounts' | 'mailRequest'
+ *   'serverUrl' | 'user' | 'workspaces' | 'invitations' | 'localAccounts' | 'mailRequest' | 'clearedWorkspaceName'
  * >} StoredSession
  */
 
@@ -25,9 +34,9 @@ export function createSessionStorage({ createStorage, secureStore }) {
       return session;
     },
 
-    /** @param {StoredSession} session */
-    writeSession({ serverUrl, user, workspaces, invitations, localAccounts, mailRequest }) {
-      const session = { serverUrl, user, workspaces, invitations, localAccounts, mailRequest };
+    /** @param {StoredSession} state */
+    writeSession(state) {
+      const session = Object.fromEntries(STORED_PROPERTIES.map((name) => [name, state[name]]));
       return storage.write([[SESSION_KEY, session]]);
     },
 

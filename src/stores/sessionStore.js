@@ -27,6 +27,7 @@ import { createStore } from 'zustand/vanilla';
  * @property {{ email: string, purpose: MailPurpose } | null} mailRequest the newest sign-in mail
  * @property {{ error: Error | null } | null} linkAttempt set while a link is verified, and after it failed
  * @property {boolean} isPasswordRequested whether to ask for a new password before anything else
+ * @property {string | null} clearedWorkspaceName of a workspace that was cleared after `member_removed`, until the user has read so
  * @property {object | null} workspaceClient the client of the open workspace
  * @property {{ reason: 'expired' | 'signedOut', email: string, unsyncedCount: number } | null} endedSession
  */
@@ -40,6 +41,7 @@ export const SIGNED_OUT_STATE = {
   workspaces: [],
   invitations: [],
   isPasswordRequested: false,
+  clearedWorkspaceName: null,
   workspaceClient: null,
 };
 
@@ -61,12 +63,13 @@ export function createSessionStore(serverUrl) {
 
 /**
  * @param {SessionState} state
- * @returns {'restoring' | 'signedOut' | 'settingPassword' | 'invited' | 'withoutWorkspace' | 'inWorkspace'}
+ * @returns {'restoring' | 'signedOut' | 'settingPassword' | 'workspaceCleared' | 'invited' | 'withoutWorkspace' | 'inWorkspace'}
  */
 export function selectSessionPhase(state) {
   if (!state.isRestored) return 'restoring';
   if (!state.token) return 'signedOut';
   if (state.isPasswordRequested) return 'settingPassword';
+  if (state.clearedWorkspaceName) return 'workspaceCleared';
   if (state.workspaceClient) return 'inWorkspace';
   return state.invitations.length > 0 ? 'invited' : 'withoutWorkspace';
 }

@@ -17,6 +17,7 @@ import { createStore } from 'zustand/vanilla';
  * @property {number | null} initialSequence `latestSequence` at this device's first pull.
  * @property {Record<string, string>} userNames The newest name of everyone in the trail, by user id.
  * @property {Membership} membership
+ * @property {'member_removed' | 'forbidden'} [membershipError] The server's refusal since that page.
  */
 
 /**
@@ -26,7 +27,7 @@ import { createStore } from 'zustand/vanilla';
  * @property {boolean} isSyncing
  * @property {number} requestCount Increases when the user asks for a sync.
  * @property {string | null} errorCode Why the last cycle failed.
- * @property {'unauthorized' | 'member_removed' | 'forbidden' | null} accessError
+ * @property {'unauthorized' | 'member_removed' | 'forbidden' | null} accessError Only a successful cycle clears it.
  * @property {import('../sync/notices').SyncNotice[]} notices
  */
 

@@ -1,7 +1,7 @@
 import { getRetryDelay } from './backoff';
 import { openLiveConnection } from './liveConnection';
 import { startUploads } from './startUploads';
-import { runSyncCycle } from './syncCycle';
+import { ACCESS_ERROR_CODES, runSyncCycle } from './syncCycle';
 
 const POLL_INTERVAL_MS = 20_000;
 
@@ -49,7 +49,7 @@ export function startSync(client) {
 
   function scheduleNextCycle() {
     if (signal.aborted) return;
-    if (syncStore.getState().accessError) liveConnection.close();
+    if (ACCESS_ERROR_CODES.includes(syncStore.getState().errorCode)) liveConnection.close();
     else if (failureCount > 0) timer = setTimeout(requestCycle, getRetryDelay(failureCount));
     else if (!liveConnection.isConnected()) timer = setTimeout(requestCycle, POLL_INTERVAL_MS);
   }

@@ -4,8 +4,11 @@ import { loadRecords } from './loadRecords';
 import { isPending, listOutboxItems } from './outbox';
 import { pullChanges } from './pull';
 import { pushChanges } from './push';
+import { runTransaction } from './transaction';
 
-const ACCESS_ERROR_CODES = ['unauthorized', 'member_removed', 'forbidden'];
+/** The server accepts the session, but not its user as a member of the workspace. */
+export const MEMBERSHIP_ERROR_CODES = ['member_removed', 'forbidden'];
+export const ACCESS_ERROR_CODES = ['unauthorized', ...MEMBERSHIP_ERROR_CODES];
 
 async function pullOrRecover(client) {
   try {
@@ -42,8 +45,14 @@ function describeFailure(error) {
   return {
     connection: errorCode === 'offline' ? 'offline' : 'retrying',
     errorCode,
-    accessError: ACCESS_ERROR_CODES.includes(errorCode) ? errorCode : null,
+    ...(ACCESS_ERROR_CODES.includes(errorCode) && { accessError: errorCode }),
   };
+}
+
+function storeMembershipError(client, membershipError) {
+  return runTransaction(client, (transaction) => {
+    transaction.checkpoint = { ...client.syncStore.getState().checkpoint, membershipError };
+  });
 }
 
 /**
@@ -60,6 +69,10 @@ export function runSyncCycle(client) {
     try {
       await pushAndPull(client);
     } catch (error) {
+      if (MEMBERSHIP_ERROR_CODES.includes(error.code)) {
+        // A failed write must not hide the refusal. The next refusal repeats the write.
+        await storeMembershipError(client, error.code).catch(() => {});
+      }
       syncStore.setState({ isSyncing: false, ...describeFailure(error) });
       throw error;
     }

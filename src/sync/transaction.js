@@ -141,6 +141,7 @@ export class Transaction {
  */
 export function runTransaction(client, operation) {
   return runExclusively(client, async () => {
+    if (client.isClosed) throw new Error(`Workspace ${client.session.workspace.id} is closed`);
     const transaction = new Transaction(client);
     const result = operation(transaction);
     await transaction.commit();

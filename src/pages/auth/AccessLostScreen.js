@@ -11,6 +11,7 @@ import { FormScrollView } from '../../components/FormScrollView';
 import { InvitationList } from '../../components/InvitationList';
 import { Screen } from '../../components/Screen';
 import { SignOutButton } from '../../components/SignOutButton';
+import { useAreRecordsLoaded } from '../../hooks/useRecords';
 import { useSession } from '../../hooks/useSession';
 import { useMembership, useSyncStatus } from '../../hooks/useSync';
 import { useToast } from '../../hooks/useToast';
@@ -28,6 +29,8 @@ export function AccessLostScreen() {
   const { name } = useMembership();
   const { accessError, pendingCount, failedCount } = useSyncStatus();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
+  // Unsynced files are counted only once their records have loaded.
+  const isCountComplete = useAreRecordsLoaded();
   const unsyncedCount = pendingCount + failedCount;
   const reason = accessError === 'member_removed' ? 'removed' : 'unknown';
 
@@ -44,7 +47,7 @@ export function AccessLostScreen() {
           <Button
             variant={unsyncedCount > 0 ? 'dangerTonal' : 'filled'}
             label={t('auth.accessLost.remove')}
-            loading={removeMutation.isPending}
+            loading={!isCountComplete || removeMutation.isPending}
             onPress={() => (unsyncedCount > 0 ? setIsDialogOpen(true) : removeMutation.mutate())}
           />
         </BottomBar>

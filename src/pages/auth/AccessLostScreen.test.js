@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { HARBOR } from '../../../test/createTestSessionClient';
 import { createCustomer, updateRecord } from '../../../test/createTestWorkspace';
 import { createErrorResponse } from '../../../test/fakes/createFakeHttp';
-import { pressButton } from '../../../test/recordScreens';
+import { flushUpdates, pressButton } from '../../../test/recordScreens';
 import { createSignedInAdapters, renderApp } from '../../../test/renderApp';
 import { createPdfDocument } from '../../services/files/createPdfDocument';
 
@@ -12,6 +12,12 @@ async function renderAccessLost({ errorCode = 'member_removed', prepare } = {}) 
     { 'GET /sync/pull': () => createErrorResponse(403, errorCode) },
     await createSignedInAdapters({}, prepare),
   );
+}
+
+async function restartOffline(adapters) {
+  screen.unmount();
+  await flushUpdates();
+  await renderApp({ 'GET /sync/pull': undefined }, adapters);
 }
 
 const hasWorkspaceData = ({ storage }) =>
@@ -26,8 +32,54 @@ test.each([
   expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
 });
 
-test('a synced workspace is removed with one tap', async () => {
+test('member_removed clears a synced workspace without a tap', async () => {
   const { adapters } = await renderAccessLost();
+
+  expect(hasWorkspaceData(adapters)).toBe(false);
+});
+
+test('a cleared workspace is still reported after a restart', async () => {
+  const { adapters } = await renderAccessLost();
+
+  await restartOffline(adapters);
+
+  expect(screen.getByText(/has been removed from this device/)).toBeOnTheScreen();
+});
+
+test('Continue leads on from a cleared workspace', async () => {
+  await renderAccessLost();
+
+  await pressButton('Continue');
+
+  expect(screen.getByRole('heading', { name: 'Set up your workspace' })).toBeOnTheScreen();
+});
+
+test('the workspace stays locked after an offline restart', async () => {
+  const { adapters } = await renderAccessLost({ prepare: createCustomer });
+
+  await restartOffline(adapters);
+
+  expect(screen.getByRole('heading', { name: 'You’re no longer a member' })).toBeOnTheScreen();
+});
+
+test('the workspace stays locked when the connection is lost', async () => {
+  const { adapters, http } = await renderAccessLost({ prepare: createCustomer });
+  delete http.handlers['GET /sync/pull'];
+
+  act(() => adapters.network.setOnline(false));
+  await flushUpdates();
+
+  expect(screen.getByRole('heading', { name: 'You’re no longer a member' })).toBeOnTheScreen();
+});
+
+test('forbidden keeps a synced workspace on the device', async () => {
+  const { adapters } = await renderAccessLost({ errorCode: 'forbidden' });
+
+  expect(hasWorkspaceData(adapters)).toBe(true);
+});
+
+test('after forbidden, a synced workspace is removed with one tap', async () => {
+  const { adapters } = await renderAccessLost({ errorCode: 'forbidden' });
 
   await pressButton('Remove from this device');
 

@@ -5,6 +5,7 @@ import { InvitationsScreen } from './InvitationsScreen';
 import { RequestMailScreen } from './RequestMailScreen';
 import { SetPasswordScreen } from './SetPasswordScreen';
 import { SignInScreen } from './SignInScreen';
+import { WorkspaceClearedScreen } from './WorkspaceClearedScreen';
 import { WorkspaceSetupScreen } from './WorkspaceSetupScreen';
 
 /** `phases` are the session phases in which a screen exists. A phase starts on its first screen. */
@@ -51,5 +52,11 @@ export const routes = [
     component: AccessLostScreen,
     helpTopic: 'auth.accessLost',
     phases: ['accessLost'],
+  },
+  {
+    name: 'WorkspaceCleared',
+    component: WorkspaceClearedScreen,
+    helpTopic: 'auth.accessLost',
+    phases: ['workspaceCleared'],
   },
 ];

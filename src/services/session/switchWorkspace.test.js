@@ -8,7 +8,7 @@ import {
 } from '../../../test/createTestSessionClient';
 import { createCustomer } from '../../../test/createTestWorkspace';
 import { signOut } from './signOut';
-import { removeOpenWorkspace, switchWorkspace } from './switchWorkspace';
+import { removeOpenWorkspace, removeWorkspaceIfSynced, switchWorkspace } from './switchWorkspace';
 
 test('switching closes the previous workspace', async () => {
   const session = await createSignedInSession({ workspaces: [HARBOR, ALDER] });
@@ -39,6 +39,16 @@ test('a former workspace with unsynced changes still opens', async () => {
   expect(getOpenClient(session).session.workspace).toEqual(HARBOR);
 });
 
+test('a former workspace opens locked while offline', async () => {
+  const session = await createSignedInSession();
+  await createCustomer(getOpenClient(session));
+  await signOut(session);
+
+  await signInTestUser(session, { workspaces: [] });
+
+  expect(getOpenClient(session).syncStore.getState().accessError).toBe('forbidden');
+});
+
 test('removing the open workspace clears its storage', async () => {
   const session = await createSignedInSession();
   await createCustomer(getOpenClient(session));
@@ -62,4 +72,14 @@ test('removing the only workspace keeps the user signed in', async () => {
   await removeOpenWorkspace(session);
 
   expect(getPhase(session)).toBe('withoutWorkspace');
+});
+
+test('a repeated removal leaves the next workspace open', async () => {
+  const session = await createSignedInSession({ workspaces: [HARBOR, ALDER] });
+  const harborClient = getOpenClient(session);
+  await removeWorkspaceIfSynced(session, harborClient);
+
+  await removeWorkspaceIfSynced(session, harborClient);
+
+  expect(getOpenClient(session).session.workspace).toEqual(ALDER);
 });

@@ -1,6 +1,5 @@
 import { requestSync } from '../../sync/startSync';
-import { removeOpenWorkspace } from '../session/switchWorkspace';
-import { countUnsyncedItems } from '../workspaceClient';
+import { removeWorkspaceIfSynced } from '../session/switchWorkspace';
 import { removeMember } from './members';
 
 /**
@@ -23,6 +22,6 @@ export async function renameWorkspace(client, name) {
 export async function leaveWorkspace(session) {
   const { workspaceClient: client, user } = session.store.getState();
   await removeMember(client, user.id);
-  if ((await countUnsyncedItems(client)) === 0) await removeOpenWorkspace(session);
-  else requestSync(client);
+  await removeWorkspaceIfSynced(session, client);
+  requestSync(client);
 }
