@@ -11,6 +11,7 @@ import { useFormatContext } from '../../hooks/useFormatContext';
 import { usePdfExport } from '../../hooks/usePdfExport';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useSettings } from '../../hooks/useRecords';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { describePeriod, getHistoryWindowPeriod } from '../../services/audit/auditSelection';
 import { exportDashboard } from '../../services/dashboard/exportDashboard';
 import { spacing } from '../../styles/tokens';
@@ -25,12 +26,18 @@ import { useDashboardStyles } from './styles/DashboardStyles';
 export function DashboardScreen() {
   const { t } = useTranslation();
   const styles = useDashboardStyles();
+  const { isNarrow } = useWindowLayout();
   const dashboard = useDashboard();
   const period = getHistoryWindowPeriod(useSettings().historyMonths);
   const subtitle = describePeriod(period, useFormatContext());
   const { isExporting, errorMessage, startExport } = usePdfExport(exportDashboard);
   const hasFigures = dashboard !== null && !dashboard.isEmpty;
-  const exportButton = { label: t('dashboard.export'), loading: isExporting, onPress: startExport };
+  const exportButton = {
+    label: t(isNarrow ? 'dashboard.exportShort' : 'dashboard.export'),
+    'aria-label': t('dashboard.export'),
+    loading: isExporting,
+    onPress: startExport,
+  };
 
   return (
     <Screen

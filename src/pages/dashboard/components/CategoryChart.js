@@ -5,6 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
 import { useRecordNavigation } from '../../../hooks/useRecordNavigation';
 import { useTintColors } from '../../../hooks/useTintColors';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
 import { DashboardCard } from './DashboardCard';
 import { EmptyCardContent } from './EmptyCardContent';
@@ -44,6 +45,7 @@ export function CategoryChart({ categories: { title, emptyText, items } }) {
 function CategoryBar({ bar: { label, hex, count, countText, ratio }, countWidth, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isNarrow } = useWindowLayout();
   const { needsBorder } = useTintColors(hex);
   const value = t('entities.customer.count', { count });
 
@@ -54,7 +56,11 @@ function CategoryBar({ bar: { label, hex, count, countText, ratio }, countWidth,
       onPress={onPress}
       style={styles.row}
     >
-      <AppText variant="bodySmall" numberOfLines={2} style={styles.label}>
+      <AppText
+        variant="bodySmall"
+        numberOfLines={2}
+        style={isNarrow ? styles.labelAboveBar : styles.label}
+      >
         {label}
       </AppText>
       <View style={styles.track}>
@@ -79,11 +85,15 @@ const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
   row: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: spacing.md,
+    columnGap: spacing.md,
+    paddingVertical: spacing.xs,
     paddingHorizontal: spacing.lg,
   },
-  label: { width: '28%' },
+  label: { width: '30%' },
+  labelAboveBar: { width: '100%' },
   track: { flex: 1, borderRadius: 5, backgroundColor: colors.surfaceVariant },
   bar: { minWidth: spacing.xs, height: 18, borderRadius: 5, backgroundColor: colors.outline },
   outlinedBar: { borderWidth: 1, borderColor: colors.outline },

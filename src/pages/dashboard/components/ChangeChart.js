@@ -121,7 +121,8 @@ function ChartText({ children }) {
 }
 
 const useStyles = createThemedStyles(({ colors, opacity, sizes, spacing }) => ({
-  summary: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  // The negative margin keeps the touch target from adding height to the card's title.
+  summary: { minHeight: sizes.touchTarget, marginVertical: -14, justifyContent: 'center' },
   chart: {
     flexDirection: 'row',
     alignItems: 'flex-end',

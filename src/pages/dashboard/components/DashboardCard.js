@@ -38,6 +38,7 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
+    paddingVertical: 14,
   },
-  title: { flexShrink: 1, paddingVertical: 14 },
+  title: { flexShrink: 1 },
 }));

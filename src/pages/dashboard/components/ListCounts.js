@@ -1,5 +1,6 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Divider } from '../../../components/Divider';
@@ -8,6 +9,7 @@ import { IconCircle } from '../../../components/IconCircle';
 import { Touchable } from '../../../components/Touchable';
 import { getEntityDefinition } from '../../../entities';
 import { useRecordNavigation } from '../../../hooks/useRecordNavigation';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
 import { spacing } from '../../../styles/tokens';
 import { DashboardCard } from './DashboardCard';
@@ -22,6 +24,7 @@ const DIVIDER_INSET = spacing.lg + ICON_SIZE + spacing.md;
 export function ListCounts({ lists: { title, items }, onLayout }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isNarrow } = useWindowLayout();
   const { openList } = useRecordNavigation();
 
   return (
@@ -38,14 +41,16 @@ export function ListCounts({ lists: { title, items }, onLayout }) {
               style={styles.row}
             >
               <IconCircle icon={icon} tint={tint} size={ICON_SIZE} />
-              <AppText weight="medium" style={styles.label}>
-                {label}
-              </AppText>
-              {addedCount > 0 && (
-                <AppText variant="caption" color="success" align="right" style={styles.added}>
-                  {addedText}
+              <View style={[styles.texts, !isNarrow && styles.textsInRow]}>
+                <AppText weight="medium" style={styles.label}>
+                  {label}
                 </AppText>
-              )}
+                {addedCount > 0 && (
+                  <AppText variant="caption" color="success">
+                    {addedText}
+                  </AppText>
+                )}
+              </View>
               <AppText variant="label" align="right" tabular style={styles.count}>
                 {countText}
               </AppText>
@@ -67,8 +72,14 @@ const useStyles = createThemedStyles(({ sizes }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
   },
-  label: { flex: 1 },
-  added: { maxWidth: '28%' },
+  texts: { flex: 1 },
+  textsInRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  label: { flexShrink: 1 },
   count: { minWidth: 28 },
   chevron: { marginLeft: -spacing.sm, marginRight: -spacing.xs },
 }));

@@ -26,7 +26,7 @@ export function ToolButton({ routeName, icon, label }) {
       <Circle size={sizes.touchTarget} fill={colors.surface} style={styles.circle}>
         <Icon name={icon} size={22} color="primary" />
       </Circle>
-      <AppText variant="caption" align="center">
+      <AppText variant="caption" align="center" style={isNarrow && styles.narrowLabel}>
         {label}
       </AppText>
     </Touchable>
@@ -36,5 +36,6 @@ export function ToolButton({ routeName, icon, label }) {
 const useStyles = createThemedStyles(({ shadows }) => ({
   button: { flexGrow: 1, alignItems: 'center', gap: 6, paddingHorizontal: 1 },
   evenWidth: { minWidth: '19%' },
+  narrowLabel: { fontSize: 11 },
   circle: { boxShadow: shadows.card },
 }));
