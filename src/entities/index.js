@@ -49,6 +49,12 @@ export const ENTITY_DEFINITIONS = [
 const DEFINITIONS_BY_TYPE = new Map(
   ENTITY_DEFINITIONS.map((definition) => [definition.entityType, definition]),
 );
+const FIELD_MAPS_BY_TYPE = new Map(
+  ENTITY_DEFINITIONS.map(({ entityType, fields }) => [
+    entityType,
+    new Map(fields.map((field) => [field.name, field])),
+  ]),
+);
 
 /**
  * @param {string} entityType
@@ -64,7 +70,7 @@ export function getEntityDefinition(entityType) {
  * @returns {import('./types').FieldDefinition | undefined} Undefined for a shared or unknown field.
  */
 export function getFieldDefinition(entityType, fieldName) {
-  return getEntityDefinition(entityType)?.fields.find((field) => field.name === fieldName);
+  return FIELD_MAPS_BY_TYPE.get(entityType)?.get(fieldName);
 }
 
 /**

@@ -31,12 +31,13 @@ export function createJsonStorage(storage) {
 
   return {
     async read(keys) {
-      const values = [];
+      const texts = [];
       await runInBatches(keys, async (batch) => {
-        const texts = await storage.getMany(batch);
-        for (const key of batch) values.push(JSON.parse(texts[key]));
+        const textsByKey = await storage.getMany(batch);
+        for (const key of batch) texts.push(textsByKey[key]);
       });
-      return values;
+      // Outside the queue, so that the storage thread can already work on the next call.
+      return texts.map((text) => JSON.parse(text));
     },
     write: (entries) =>
       runInBatches(entries, (batch) =>

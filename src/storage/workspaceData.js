@@ -41,9 +41,9 @@ export async function readWorkspaceData(storage, onRecord) {
   const keys = await storage.listKeys();
   const filterKeys = (prefix) => keys.filter((key) => key.startsWith(prefix));
 
-  for (const batch of splitIntoBatches(filterKeys(RECORD_PREFIX), LOAD_BATCH_SIZE)) {
-    for (const record of await storage.read(batch)) onRecord(record);
-  }
+  // All reads are queued at once, so each batch is read while the previous one is parsed.
+  const batches = splitIntoBatches(filterKeys(RECORD_PREFIX), LOAD_BATCH_SIZE);
+  await Promise.all(batches.map(async (batch) => (await storage.read(batch)).forEach(onRecord)));
 
   const outboxKeys = filterKeys(OUTBOX_PREFIX);
   const outboxValues = await storage.read(outboxKeys);

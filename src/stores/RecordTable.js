@@ -1,7 +1,11 @@
+import { mergeSortedItems } from '../utils/sorting';
 import { normalizeCode } from '../utils/text';
 import { EMPTY_ROW } from './recordRow';
 
 /** @typedef {import('./recordRow').RecordRow} RecordRow */
+
+/** Sorting this many rows at once does not delay a touch. */
+const MAX_UNSORTED_ROW_COUNT = 5000;
 
 function compareRows(a, b) {
   if (a.sortKey !== b.sortKey) return a.sortKey < b.sortKey ? -1 : 1;
@@ -22,8 +26,9 @@ export function getOccupiedCode(record) {
 /** The rows of one entity type. Mutable, so that a write does not copy the table. */
 export class RecordTable {
   rowsById = new Map();
-  rows = [];
-  isSorted = true;
+  sortedRows = [];
+  /** The rows that were added or renamed since the last sort. */
+  unsortedRows = new Set();
   // A count, not an id: an unsynced record can share its code with a confirmed one.
   holderCountsByCode = new Map();
 
@@ -43,20 +48,16 @@ export class RecordTable {
     const existingRow = this.rowsById.get(id);
     this.adjustHolderCount(existingRow?.record, -1);
     this.adjustHolderCount(row.record, 1);
-    if (existingRow?.sortKey !== row.sortKey) this.isSorted = false;
-    if (existingRow) {
-      Object.assign(existingRow, row);
-    } else {
-      this.rowsById.set(id, row);
-      this.rows.push(row);
-    }
+    if (existingRow?.sortKey !== row.sortKey) this.unsortedRows.add(existingRow ?? row);
+    if (existingRow) Object.assign(existingRow, row);
+    else this.rowsById.set(id, row);
+    if (this.unsortedRows.size >= MAX_UNSORTED_ROW_COUNT) this.sortRows();
   }
 
   /** @returns {readonly RecordRow[]} */
   getSortedRows() {
-    if (!this.isSorted) this.rows.sort(compareRows);
-    this.isSorted = true;
-    return this.rows;
+    if (this.unsortedRows.size > 0) this.sortRows();
+    return this.sortedRows;
   }
 
   /**
@@ -65,6 +66,16 @@ export class RecordTable {
    */
   countCodeHolders(normalizedCode) {
     return this.holderCountsByCode.get(normalizedCode) ?? 0;
+  }
+
+  sortRows() {
+    const { sortedRows, unsortedRows } = this;
+    this.sortedRows = mergeSortedItems(
+      sortedRows.filter((row) => !unsortedRows.has(row)),
+      [...unsortedRows].sort(compareRows),
+      compareRows,
+    );
+    unsortedRows.clear();
   }
 
   adjustHolderCount(record, difference) {

@@ -14,3 +14,33 @@ export function sortByValue(items, getSortValue) {
     })
     .map(({ item }) => item);
 }
+
+function findInsertionIndex(sortedItems, item, compareItems) {
+  let low = 0;
+  let high = sortedItems.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (compareItems(sortedItems[middle], item) < 0) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/**
+ * Merges two sorted arrays. It compares by binary search, so a few new items cost few comparisons.
+ * @template Item
+ * @param {readonly Item[]} sortedItems
+ * @param {readonly Item[]} sortedNewItems
+ * @param {(first: Item, second: Item) => number} compareItems
+ * @returns {Item[]}
+ */
+export function mergeSortedItems(sortedItems, sortedNewItems, compareItems) {
+  const mergedItems = [];
+  let index = 0;
+  for (const newItem of sortedNewItems) {
+    const insertionIndex = findInsertionIndex(sortedItems, newItem, compareItems);
+    for (; index < insertionIndex; index += 1) mergedItems.push(sortedItems[index]);
+    mergedItems.push(newItem);
+  }
+  return mergedItems.concat(sortedItems.slice(index));
+}
