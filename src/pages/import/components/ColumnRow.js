@@ -58,6 +58,7 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     gap: 2,
     paddingLeft: spacing.md,
     paddingRight: 7,
+    paddingVertical: spacing.xs,
     borderRadius: radii.card,
     backgroundColor: colors.surfaceVariant,
   },

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
 
@@ -28,18 +27,14 @@ export function StepIndicator({ stage }) {
       {STAGES.map((name, index) => (
         <View key={name} style={styles.stage}>
           <View style={[styles.bar, index <= currentIndex && styles.reachedBar]} />
-          <View style={styles.label}>
-            {index < currentIndex && <Icon name="check" size={13} color="onHeaderSecondary" />}
-            <AppText
-              variant="caption"
-              weight={index === currentIndex ? 'bold' : 'medium'}
-              color={index === currentIndex ? 'onHeader' : 'onHeaderSecondary'}
-              numberOfLines={1}
-              style={styles.name}
-            >
-              {t(`import.stages.${name}`)}
-            </AppText>
-          </View>
+          <AppText
+            variant="caption"
+            weight={index === currentIndex ? 'bold' : 'medium'}
+            color={index === currentIndex ? 'onHeader' : 'onHeaderSecondary'}
+            numberOfLines={1}
+          >
+            {t(`import.stages.${name}`)}
+          </AppText>
         </View>
       ))}
     </View>
@@ -51,6 +46,4 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   stage: { flex: 1, gap: 6 },
   bar: { height: 4, borderRadius: radii.full, backgroundColor: colors.headerPressed },
   reachedBar: { backgroundColor: colors.onHeader },
-  label: { flexDirection: 'row', alignItems: 'center', gap: 3 },
-  name: { flexShrink: 1 },
 }));
