@@ -136,3 +136,17 @@ test('a sheet reopens when its screen regains focus', () => {
 
   expect(screen.getByText('Azure')).toBeOnTheScreen();
 });
+
+test('an open sheet disables the back swipe', () => {
+  const { navigation } = openSheet();
+
+  expect(navigation.getCurrentOptions().gestureEnabled).toBe(false);
+});
+
+test('closing the sheet enables the back swipe again', () => {
+  const { navigation } = openSheet();
+
+  pressButton('Close');
+
+  expect(navigation.getCurrentOptions().gestureEnabled).toBe(true);
+});

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { createContext, useContext, useEffect, useId, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -9,13 +10,20 @@ const ModalStackContext = createContext(null);
  * while one is open. A portal only sees the contexts above its host, so each screen has its own.
  */
 export function ModalHost({ children }) {
+  const navigation = useNavigation();
   const [modalIds, setModalIds] = useState([]);
   const stack = useMemo(() => ({ topModalId: modalIds.at(-1), setModalIds }), [modalIds]);
+  const hasOpenModal = modalIds.length > 0;
+
+  // The back swipe of iOS would otherwise remove the screen together with its open modal.
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: !hasOpenModal });
+  }, [hasOpenModal, navigation]);
 
   return (
     <ModalStackContext value={stack}>
       <Portal.Host>
-        <View aria-hidden={modalIds.length > 0} collapsable={false} style={styles.content}>
+        <View aria-hidden={hasOpenModal} collapsable={false} style={styles.content}>
           {children}
         </View>
       </Portal.Host>

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 
 import { useAdapters } from '../hooks/useAdapters';
 import { durations } from '../styles/tokens';
@@ -13,7 +13,8 @@ export function ModalTitle({ title }) {
   const { screenReader } = useAdapters();
   const titleRef = useRef(null);
 
-  useEffect(() => {
+  // A layout effect, so that the timer is cleared in the same commit that detaches `titleRef`.
+  useLayoutEffect(() => {
     const timeout = setTimeout(() => screenReader.focusView(titleRef.current), durations.medium);
     return () => clearTimeout(timeout);
   }, [screenReader, title]);

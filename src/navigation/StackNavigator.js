@@ -10,6 +10,8 @@ import { createNavigationTheme } from '../styles/libraryThemes';
 import { useTheme } from '../styles/useTheme';
 
 const Stack = createNativeStackNavigator();
+// From iOS 26 the back swipe starts anywhere by default, and competes with sliders, rows and zoom.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 function ScreenLayout({ routes, children }) {
   return (
@@ -40,7 +42,7 @@ export function StackNavigator({ routes, initialRouteName, language, ...containe
       <Stack.Navigator
         initialRouteName={initialRouteName}
         screenLayout={({ children }) => <ScreenLayout routes={routes}>{children}</ScreenLayout>}
-        screenOptions={{ headerShown: false }}
+        screenOptions={SCREEN_OPTIONS}
       >
         {routes.map(({ name, component }) => (
           <Stack.Screen key={name} name={name} component={component} />
