@@ -26,6 +26,8 @@ const SHORT_WINDOW_HEIGHT = 700;
 /**
  * A modal sheet that closes by a drag on its header, the scrim, its close button or Android back.
  * Its content sees the app's and the navigator's contexts, but none provided inside the screen.
+ * New children arrive one commit late, which resets the caret of a native text input, so keep an
+ * input's state in a component inside the sheet.
  * @param {object} props
  * @param {boolean} props.visible
  * @param {() => void} props.onDismiss

@@ -3,6 +3,19 @@ import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 /**
+ * @param {import('i18next').TFunction} t
+ * @returns {{ title: string, message: string, confirmLabel: string, cancelLabel: string }}
+ */
+export function getDiscardDialogTexts(t) {
+  return {
+    title: t('common.discard.title'),
+    message: t('common.discard.message'),
+    confirmLabel: t('common.discard.confirm'),
+    cancelLabel: t('common.discard.cancel'),
+  };
+}
+
+/**
  * Asks for confirmation before the screen is removed by its close button, the back gesture or
  * Android back. Render `<ConfirmDialog {...dialogProps} />`, and call `disableGuard` before
  * navigating away after a save.
@@ -29,10 +42,7 @@ export function useDiscardGuard(hasUnsavedChanges) {
     dialogProps: {
       visible: blockedAction !== null,
       destructive: true,
-      title: t('common.discard.title'),
-      message: t('common.discard.message'),
-      confirmLabel: t('common.discard.confirm'),
-      cancelLabel: t('common.discard.cancel'),
+      ...getDiscardDialogTexts(t),
       onDismiss: () => setBlockedAction(null),
       onConfirm: () => {
         setBlockedAction(null);

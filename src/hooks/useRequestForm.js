@@ -6,7 +6,7 @@ import { getErrorMessage } from '../utils/errorMessage';
 import { useAdapters } from './useAdapters';
 
 /**
- * Manages a form that is sent straight to the server. A refusal is shown on the field that it
+ * Manages a short form outside the record editors. A refusal is shown on the field that it
  * concerns, and any other failure becomes `requestError`.
  * @param {object} options
  * @param {Record<string, unknown>} options.defaultValues
@@ -25,6 +25,7 @@ export function useRequestForm({
   const { t } = useTranslation();
   const { haptics } = useAdapters();
   const form = useForm({ defaultValues });
+  const { errors, isDirty, isSubmitting } = form.formState;
   const isSendingRef = useRef(false);
 
   const resetForm = useEffectEvent(() => form.reset(defaultValues));
@@ -52,7 +53,8 @@ export function useRequestForm({
     ...form,
     submit,
     showError,
-    isSubmitting: form.formState.isSubmitting,
-    requestError: form.formState.errors.root?.request?.message,
+    isSubmitting,
+    hasUnsentChanges: isDirty && !isSubmitting,
+    requestError: errors.root?.request?.message,
   };
 }
