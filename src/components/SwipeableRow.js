@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
+import { useAdapters } from '../hooks/useAdapters';
 import { createThemedStyles } from '../styles/createThemedStyles';
 import { useTheme } from '../styles/useTheme';
 import { AppText } from './AppText';
@@ -21,6 +22,7 @@ import { Touchable } from './Touchable';
 export function SwipeableRow({ action, onPress, children }) {
   const { colors } = useTheme();
   const styles = useStyles();
+  const { haptics } = useAdapters();
   const [isRevealed, setIsRevealed] = useState(false);
   // Stable callbacks, so that revealing the action does not rebuild the gesture in mid-swipe.
   const revealAction = useCallback(() => setIsRevealed(true), []);
@@ -58,6 +60,7 @@ export function SwipeableRow({ action, onPress, children }) {
       overshootRight={false}
       renderRightActions={renderAction}
       onSwipeableOpenStartDrag={revealAction}
+      onSwipeableWillOpen={haptics.notifySelection}
       onSwipeableClose={hideAction}
       childrenContainerStyle={styles.row}
     >

@@ -7,7 +7,7 @@ import { SwipeableRow } from './SwipeableRow';
 function renderRow() {
   const onPress = jest.fn();
   const onDelete = jest.fn();
-  renderScreen(
+  const { adapters } = renderScreen(
     <SwipeableRow
       action={{ name: 'delete', label: 'Delete', icon: 'trash-can-outline', onPress: onDelete }}
       onPress={onPress}
@@ -15,7 +15,8 @@ function renderRow() {
       {(rowProps) => <ListRow title="Acorn Hardware" {...rowProps} />}
     </SwipeableRow>,
   );
-  return { onPress, onDelete, row: screen.getByRole('button', { name: 'Acorn Hardware' }) };
+  const row = screen.getByRole('button', { name: 'Acorn Hardware' });
+  return { adapters, onPress, onDelete, row };
 }
 
 test('a tap calls onPress', () => {
@@ -33,6 +34,14 @@ test('the press that ends a swipe does not call onPress', () => {
   fireEvent.press(row);
 
   expect(onPress).not.toHaveBeenCalled();
+});
+
+test('a swipe that opens the row gives haptic feedback', () => {
+  const { adapters, row } = renderRow();
+
+  fireEvent(row, 'swipeableWillOpen');
+
+  expect(adapters.haptics.events).toEqual(['selection']);
 });
 
 test('the action button is hidden before a swipe', () => {

@@ -26,6 +26,8 @@ function getDeactivationToastKey(client, { id }) {
 }
 
 function createRecordActions({ client, navigation, t, showToast, onRecordInUse }) {
+  const { haptics } = client.adapters;
+
   /** The editor shows which values are invalid. A discarded failed create reopens as a new record. */
   function openInvalidRecord(record) {
     const storedId = getRecord(client, record.entityType, record.id)?.id;
@@ -36,12 +38,14 @@ function createRecordActions({ client, navigation, t, showToast, onRecordInUse }
   async function reportResult(record, write, toastKey, undo) {
     try {
       await write;
+      haptics.notifySuccess();
       showToast({
         message: t(`records.toasts.${toastKey}`, { name: getRecordLabel(record) }),
         action: undo && { label: t('common.undo'), onPress: undo },
       });
       return true;
     } catch (error) {
+      haptics.notifyError();
       if (error instanceof RecordInUseError) onRecordInUse(record);
       else if (error instanceof ValidationError) openInvalidRecord(record);
       else showToast({ message: t('errors.storage_failed') });

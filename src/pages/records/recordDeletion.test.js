@@ -29,6 +29,15 @@ beforeEach(async () => {
   client = await createTestWorkspace();
 });
 
+test('a deletion gives haptic feedback', async () => {
+  await createCustomer(client);
+  renderList(client, 'customer');
+
+  await runRowAction(/Northwind Bakery/, 'delete');
+
+  expect(client.adapters.haptics.events).toEqual(['success']);
+});
+
 describe('deleting a category that four customers use', () => {
   const NAMES = ['Firm A', 'Firm B', 'Firm C', 'Firm D'];
   let retail;
