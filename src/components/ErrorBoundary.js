@@ -1,6 +1,8 @@
 import { StatusBar } from 'expo-status-bar';
 import { Component } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState } from './EmptyState';
 import { FormScrollView } from './FormScrollView';
@@ -22,9 +24,10 @@ export class ErrorBoundary extends Component {
 
 function RecoveryScreen({ onRestart }) {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
 
   return (
-    <Screen>
+    <Screen header={<View style={{ height: insets.top }} />}>
       <StatusBar style="auto" />
       <FormScrollView>
         <EmptyState

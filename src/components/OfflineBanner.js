@@ -1,6 +1,7 @@
-import { Trans } from 'react-i18next';
+import { Trans, useTranslation } from 'react-i18next';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useSyncStatus } from '../hooks/useSync';
 import { createThemedStyles } from '../styles/createThemedStyles';
 import { durations } from '../styles/tokens';
@@ -8,19 +9,16 @@ import { AppText } from './AppText';
 
 /** Slides out from under the preceding `AppHeader` while the server is unreachable. */
 export function OfflineBanner() {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { connection, pendingCount } = useSyncStatus();
+  const isOffline = connection === 'offline';
+  useAnnouncement(isOffline && t('home.badge.offline'));
 
-  if (connection !== 'offline') return null;
+  if (!isOffline) return null;
   return (
     <Animated.View entering={FadeInUp.duration(durations.medium)} style={styles.banner}>
-      <AppText
-        aria-live="polite"
-        variant="bodySmall"
-        weight="medium"
-        color="onOffline"
-        align="center"
-      >
+      <AppText variant="bodySmall" weight="medium" color="onOffline" align="center">
         <Trans
           i18nKey={pendingCount > 0 ? 'home.offline.pending' : 'home.offline.idle'}
           count={pendingCount}

@@ -106,7 +106,8 @@ export function useRecordForm({
       haptics.notifySuccess();
       showToast({ message: t('records.toasts.saved', { name: getRecordLabel(savedRecord) }) });
       disableGuard();
-      navigation.goBack();
+      // After Android back during the save, `goBack` would close the screen below.
+      if (navigation.isFocused()) navigation.goBack();
     } catch (error) {
       isSavingRef.current = false;
       setHasSaveFailed(!(error instanceof ValidationError));

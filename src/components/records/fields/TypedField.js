@@ -1,4 +1,5 @@
 import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
 import { getEntityDefinition, getFieldKind } from '../../../entities';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -25,13 +26,17 @@ const INPUT_PROPS_BY_KIND = {
  */
 export function TypedField({ form, field, onChange, ...fieldProps }) {
   const { control, entityType, fieldNavigation } = form;
+  const { t } = useTranslation();
   const formatters = useFormatters();
   const kind = useWatch({ control, compute: (formValues) => getFieldKind(field, formValues) });
   const lastTypedField = getEntityDefinition(entityType).fields.findLast(
     (candidate) => candidate.kind in INPUT_PROPS_BY_KIND,
   );
+  const enterKeyHint = field === lastTypedField ? 'done' : 'next';
   const returnKeyProps = kind !== 'multiline' && {
-    enterKeyHint: field === lastTypedField ? 'done' : 'next',
+    enterKeyHint,
+    // The button above an iOS number pad is otherwise labeled in English.
+    inputAccessoryViewButtonLabel: t(`common.${enterKeyHint}`),
     submitBehavior: 'submit',
     onSubmitEditing: () => fieldNavigation.focusNextInput(field.name),
   };

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AppText } from '../../../components/AppText';
@@ -33,23 +33,29 @@ export function ReplacementChoice({ replacement: { state, selectTarget, moveRefe
 
   if (isDefault && !isAdmin) {
     return (
-      <EmptyState
-        compact
-        icon="lock-outline"
-        title={t('colors.replace.adminOnlyTitle')}
-        message={t('colors.replace.adminOnlyMessage', { name: source.name })}
-      />
+      <ScrollView alwaysBounceVertical={false}>
+        {' '}
+        <EmptyState
+          compact
+          icon="lock-outline"
+          title={t('colors.replace.adminOnlyTitle')}
+          message={t('colors.replace.adminOnlyMessage', { name: source.name })}
+        />
+      </ScrollView>
     );
   }
   if (!hasTargets) {
     return (
-      <EmptyState
-        compact
-        icon="palette-outline"
-        title={t('colors.replace.noColorsTitle')}
-        message={t('colors.replace.noColorsMessage')}
-        action={{ label: t('entities.color.add'), onPress: () => openNewRecord('color') }}
-      />
+      <ScrollView alwaysBounceVertical={false}>
+        {' '}
+        <EmptyState
+          compact
+          icon="palette-outline"
+          title={t('colors.replace.noColorsTitle')}
+          message={t('colors.replace.noColorsMessage')}
+          action={{ label: t('entities.color.add'), onPress: () => openNewRecord('color') }}
+        />
+      </ScrollView>
     );
   }
   return (

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
@@ -25,7 +25,7 @@ export function ReplacementResult({ state: { source, target, result }, onDelete,
   };
 
   return (
-    <View style={styles.result}>
+    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.result}>
       {(isComplete || result.movedCount > 0) && (
         <Notice
           tone="success"
@@ -56,7 +56,7 @@ export function ReplacementResult({ state: { source, target, result }, onDelete,
         )}
         <Button label={t('common.done')} onPress={onClose} />
       </View>
-    </View>
+    </ScrollView>
   );
 }
 
