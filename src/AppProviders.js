@@ -9,6 +9,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { Icon } from './components/Icon';
 import { ToastProvider } from './components/ToastProvider';
 import { AdaptersContext } from './hooks/useAdapters';
+import { DeviceLocaleContext } from './hooks/useDeviceLocale';
 import { createI18n, resolveLanguage } from './locales/i18n';
 import { createPaperTheme } from './styles/libraryThemes';
 import { darkTheme, lightTheme } from './styles/theme';
@@ -23,21 +24,23 @@ const PAPER_SETTINGS = { icon: (iconProps) => <Icon {...iconProps} /> };
 export function AppProviders({ adapters, children }) {
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
   const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
-  const { languageCode } = adapters.locale.useDeviceLocale();
-  const [i18n] = useState(() => createI18n(resolveLanguage(null, languageCode)));
+  const deviceLocale = adapters.locale.useDeviceLocale();
+  const [i18n] = useState(() => createI18n(resolveLanguage(null, deviceLocale.languageCode)));
 
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <AdaptersContext value={adapters}>
-            <I18nextProvider i18n={i18n}>
-              <ThemeContext value={theme}>
-                <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
-                  <ToastProvider>{children}</ToastProvider>
-                </PaperProvider>
-              </ThemeContext>
-            </I18nextProvider>
+            <DeviceLocaleContext value={deviceLocale}>
+              <I18nextProvider i18n={i18n}>
+                <ThemeContext value={theme}>
+                  <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
+                    <ToastProvider>{children}</ToastProvider>
+                  </PaperProvider>
+                </ThemeContext>
+              </I18nextProvider>
+            </DeviceLocaleContext>
           </AdaptersContext>
         </KeyboardProvider>
       </SafeAreaProvider>

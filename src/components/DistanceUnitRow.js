@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { useAdapters } from '../hooks/useAdapters';
+import { useDeviceLocale } from '../hooks/useDeviceLocale';
 import { getDistanceUnit } from '../utils/region';
 import { SettingRow } from './SettingRow';
 
 /** Shows the distance unit of the device's region. */
 export function DistanceUnitRow() {
   const { t } = useTranslation();
-  const { regionCode } = useAdapters().locale.useDeviceLocale();
+  const { regionCode } = useDeviceLocale();
 
   return (
     <SettingRow

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getFieldLabel, getOptionLabel } from '../entities/labels';
-import { useAdapters } from '../hooks/useAdapters';
+import { useDeviceLocale } from '../hooks/useDeviceLocale';
 import { LOCALES } from '../locales';
 import { resolveLanguage } from '../locales/i18n';
 import { OptionSheet } from './OptionSheet';
@@ -14,7 +14,7 @@ import { SettingRow } from './SettingRow';
  */
 export function LanguageRow({ value, onChange, locked }) {
   const { t } = useTranslation();
-  const { languageCode } = useAdapters().locale.useDeviceLocale();
+  const { languageCode } = useDeviceLocale();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const label = getFieldLabel('settings', 'language', t);
   const getLanguageName = (code) => getOptionLabel('settings', 'language', code, t);

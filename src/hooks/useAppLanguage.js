@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { resolveLanguage } from '../locales/i18n';
-import { useAdapters } from './useAdapters';
+import { useDeviceLocale } from './useDeviceLocale';
 
 /**
  * Keeps the app's text in `settingsLanguage`, or in the device's language without one.
@@ -10,7 +10,7 @@ import { useAdapters } from './useAdapters';
  */
 export function useAppLanguage(settingsLanguage) {
   const { i18n } = useTranslation();
-  const { languageCode } = useAdapters().locale.useDeviceLocale();
+  const { languageCode } = useDeviceLocale();
   const language = resolveLanguage(settingsLanguage, languageCode);
 
   useEffect(() => {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { createFormatters } from '../utils/formatters';
-import { useAdapters } from './useAdapters';
+import { useDeviceLocale } from './useDeviceLocale';
 import { useSettings } from './useRecords';
 
 /** For help examples before sign-in, on a device whose locale has no currency. */
@@ -12,7 +12,7 @@ const formattersByOptions = new Map();
 
 /** @returns {import('../utils/formatters').Formatters} Stable until the locale or currency changes. */
 export function useFormatters() {
-  const deviceLocale = useAdapters().locale.useDeviceLocale();
+  const deviceLocale = useDeviceLocale();
   const { language } = useTranslation().i18n;
   const currencyCode =
     useSettings()?.currencyCode ?? deviceLocale.currencyCode ?? FALLBACK_CURRENCY_CODE;

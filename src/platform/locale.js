@@ -26,7 +26,8 @@ function useDeviceLocale() {
       currencyCode: preferredLocale.currencyCode,
       decimalSeparator: preferredLocale.decimalSeparator,
       digitGroupingSeparator: preferredLocale.digitGroupingSeparator,
-      timeZone: calendar.timeZone,
+      // Hermes on iOS can refuse a system name such as Asia/Kolkata, but accepts the one it reports.
+      timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
       uses24hourClock: calendar.uses24hourClock,
     }),
     [preferredLocale, calendar],

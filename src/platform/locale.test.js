@@ -13,7 +13,7 @@ const DUTCH_LOCALE = {
   decimalSeparator: ',',
   digitGroupingSeparator: '.',
 };
-const CALENDAR = { timeZone: 'Europe/Amsterdam', uses24hourClock: true };
+const CALENDAR = { timeZone: 'US/Pacific', uses24hourClock: true };
 
 beforeEach(() => {
   useLocales.mockReturnValue([DUTCH_LOCALE, { languageTag: 'en-US', currencyCode: 'USD' }]);
@@ -23,7 +23,13 @@ beforeEach(() => {
 test('the device locale is the first preferred locale with its calendar', () => {
   const { result } = renderHook(locale.useDeviceLocale);
 
-  expect(result.current).toEqual({ ...DUTCH_LOCALE, ...CALENDAR });
+  expect(result.current).toMatchObject({ ...DUTCH_LOCALE, uses24hourClock: true });
+});
+
+test('the time zone is the one that Intl reports', () => {
+  const { result } = renderHook(locale.useDeviceLocale);
+
+  expect(result.current.timeZone).toBe(new Intl.DateTimeFormat().resolvedOptions().timeZone);
 });
 
 test('the device locale keeps its identity between renders', () => {

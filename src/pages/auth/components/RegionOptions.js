@@ -9,7 +9,7 @@ import { DistanceUnitRow } from '../../../components/DistanceUnitRow';
 import { LanguageRow } from '../../../components/LanguageRow';
 import { OptionSheet } from '../../../components/OptionSheet';
 import { getFieldLabel } from '../../../entities/labels';
-import { useAdapters } from '../../../hooks/useAdapters';
+import { useDeviceLocale } from '../../../hooks/useDeviceLocale';
 import { spacing } from '../../../styles/tokens';
 
 // ISO 4217 lists metals and test codes under the pseudo-countries ZZ01 to ZZ11.
@@ -24,7 +24,7 @@ const CURRENCY_OPTIONS = currencies
  */
 export function RegionOptions({ control }) {
   const { t } = useTranslation();
-  const hasDeviceCurrency = Boolean(useAdapters().locale.useDeviceLocale().currencyCode);
+  const hasDeviceCurrency = Boolean(useDeviceLocale().currencyCode);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const language = useController({ control, name: 'language' });
   const currency = useController({

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useAdapters } from '../../../hooks/useAdapters';
+import { useDeviceLocale } from '../../../hooks/useDeviceLocale';
 import { useRequestForm } from '../../../hooks/useRequestForm';
 import { useSession, useSessionState } from '../../../hooks/useSession';
 import { createWorkspace } from '../../../services/session/account';
@@ -11,7 +11,7 @@ import { getDefaultPaperSize } from '../../../utils/region';
 export function useWorkspaceForm() {
   const { t } = useTranslation();
   const session = useSession();
-  const { currencyCode, regionCode } = useAdapters().locale.useDeviceLocale();
+  const { currencyCode, regionCode } = useDeviceLocale();
   const displayName = useSessionState(selectSuggestedDisplayName);
 
   return useRequestForm({

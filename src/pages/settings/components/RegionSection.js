@@ -4,7 +4,7 @@ import { AppText } from '../../../components/AppText';
 import { CurrencyRow } from '../../../components/CurrencyRow';
 import { DistanceUnitRow } from '../../../components/DistanceUnitRow';
 import { LanguageRow } from '../../../components/LanguageRow';
-import { useAdapters } from '../../../hooks/useAdapters';
+import { useDeviceLocale } from '../../../hooks/useDeviceLocale';
 import { useMembership } from '../../../hooks/useSync';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
 import { useSaveSetting } from '../hooks/useSaveSetting';
@@ -19,7 +19,7 @@ export function RegionSection({ settings }) {
   const styles = useStyles();
   const { isAdmin } = useMembership();
   const saveLanguage = useSaveSetting('language');
-  const { currencyCode: deviceCurrencyCode } = useAdapters().locale.useDeviceLocale();
+  const { currencyCode: deviceCurrencyCode } = useDeviceLocale();
 
   return (
     <>

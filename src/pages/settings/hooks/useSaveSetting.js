@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getFieldLabel } from '../../../entities/labels';
 import { useAdapters } from '../../../hooks/useAdapters';
+import { useDeviceLocale } from '../../../hooks/useDeviceLocale';
 import { useToast } from '../../../hooks/useToast';
 import { useWorkspaceClient } from '../../../hooks/useWorkspaceClient';
 import { resolveLanguage } from '../../../locales/i18n';
@@ -16,8 +17,8 @@ import { getSaveErrorMessage } from '../../../utils/errorMessage';
  */
 export function useSaveSetting(fieldName) {
   const { t, i18n } = useTranslation();
-  const { haptics, locale } = useAdapters();
-  const { languageCode } = locale.useDeviceLocale();
+  const { haptics } = useAdapters();
+  const { languageCode } = useDeviceLocale();
   const client = useWorkspaceClient();
   const showToast = useToast();
 
