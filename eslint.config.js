@@ -115,6 +115,11 @@ module.exports = defineConfig([
           selector: "BinaryExpression[left.property.name='OS'][right.value='web']",
           message: 'The app has no web branch. Add a stand-in to dev/adapters/.',
         },
+        {
+          selector:
+            ':matches(JSXElement[openingElement.name.name!=/Text$/], JSXFragment) > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type=/Literal$/])',
+          message: 'On a phone, a string can only be rendered inside a text component.',
+        },
       ],
     },
   },

@@ -34,7 +34,6 @@ export function ReplacementChoice({ replacement: { state, selectTarget, moveRefe
   if (isDefault && !isAdmin) {
     return (
       <ScrollView alwaysBounceVertical={false}>
-        {' '}
         <EmptyState
           compact
           icon="lock-outline"
@@ -47,7 +46,6 @@ export function ReplacementChoice({ replacement: { state, selectTarget, moveRefe
   if (!hasTargets) {
     return (
       <ScrollView alwaysBounceVertical={false}>
-        {' '}
         <EmptyState
           compact
           icon="palette-outline"
