@@ -20,7 +20,7 @@ const INITIAL_SETTINGS = {
   currencyCode: 'GBP',
 };
 
-export function createTestSession({ role = 'admin' } = {}) {
+function createTestSession({ role = 'admin' } = {}) {
   return {
     serverUrl: 'http://127.0.0.1:8080',
     token: 'session-token',

@@ -60,4 +60,4 @@ async function pullWorkspace(caller) {
   };
 }
 
-module.exports = { buildChange, pullWorkspace, pushChanges };
+module.exports = { pullWorkspace, pushChanges };

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useSyncStatus } from '../hooks/useSync';
 import { useWindowLayout } from '../hooks/useWindowLayout';
-import { useHasRoute } from '../navigation/useHasRoute';
 import { createThemedStyles } from '../styles/createThemedStyles';
 import { useTheme } from '../styles/useTheme';
 import { AppText } from './AppText';
@@ -33,7 +32,6 @@ export function SyncBadge() {
   const { colors } = useTheme();
   const styles = useStyles();
   const navigation = useNavigation();
-  const hasSyncScreen = useHasRoute('Sync');
   const { isNarrow } = useWindowLayout();
   const status = useSyncStatus();
 
@@ -44,7 +42,6 @@ export function SyncBadge() {
   return (
     <Touchable
       accessibilityHint={t('home.badge.hint')}
-      disabled={!hasSyncScreen}
       hitSlop={HIT_SLOP}
       onPress={() => navigation.navigate('Sync')}
       style={[styles.badge, { backgroundColor: colors[fill] }]}

@@ -1,4 +1,4 @@
-export const HEX_DIGIT_COUNT = 6;
+const HEX_DIGIT_COUNT = 6;
 const SHORT_HEX_DIGIT_COUNT = 3;
 const NON_HEX_CHARACTER_PATTERN = /[^0-9A-Fa-f]/u;
 

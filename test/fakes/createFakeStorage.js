@@ -1,7 +1,7 @@
 /** SQLite's bound-variable limit up to Android 11. */
-export const MAX_KEYS_PER_CALL = 999;
+const MAX_KEYS_PER_CALL = 999;
 /** Android's cursor window: a larger value is written but cannot be read back. */
-export const MAX_VALUE_BYTES = 2 * 1024 * 1024;
+const MAX_VALUE_BYTES = 2 * 1024 * 1024;
 
 /** On a phone, a storage's name is the name of its directory and database file. */
 function assertName(name) {

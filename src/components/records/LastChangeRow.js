@@ -4,7 +4,6 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useSyncState } from '../../hooks/useSync';
 import { useWorkspaceClient } from '../../hooks/useWorkspaceClient';
-import { useHasRoute } from '../../navigation/useHasRoute';
 import { IconCircle } from '../IconCircle';
 import { ListRow } from '../ListRow';
 
@@ -29,11 +28,6 @@ export function LastChangeRow({ record }) {
   const { formatInstant } = useFormatters();
   const { openHistory } = useRecordNavigation();
   const name = useAuthorName(record);
-  const historyProps = useHasRoute('RecordHistory') && {
-    chevron: true,
-    accessibilityHint: t('records.editor.openHistory'),
-    onPress: () => openHistory(record),
-  };
 
   return (
     <ListRow
@@ -41,7 +35,9 @@ export function LastChangeRow({ record }) {
       subtitle={formatInstant(record.updatedAt)}
       numberOfLines={2}
       leading={<IconCircle icon="history" />}
-      {...historyProps}
+      chevron
+      accessibilityHint={t('records.editor.openHistory')}
+      onPress={() => openHistory(record)}
     />
   );
 }

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { getRecordLabel } from '../../entities';
 import { getEntityName } from '../../entities/labels';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
-import { useHasRoute } from '../../navigation/useHasRoute';
 import { ActionSheet } from '../ActionSheet';
 
 /**
@@ -18,9 +17,11 @@ import { ActionSheet } from '../ActionSheet';
 export function RecordMenu({ record, actions, getExtraAction, onDismiss }) {
   const { t } = useTranslation();
   const { openEditor, openHistory } = useRecordNavigation();
-  const historyItems = useHasRoute('RecordHistory')
-    ? [{ icon: 'history', label: t('records.actions.history'), onPress: () => openHistory(record) }]
-    : [];
+  const historyItem = {
+    icon: 'history',
+    label: t('records.actions.history'),
+    onPress: () => openHistory(record),
+  };
 
   const items = record?.deleted
     ? [
@@ -29,11 +30,11 @@ export function RecordMenu({ record, actions, getExtraAction, onDismiss }) {
           label: t('records.actions.restore'),
           onPress: () => actions.restoreRecord(record),
         },
-        ...historyItems,
+        historyItem,
       ]
     : [
         { icon: 'pencil-outline', label: t('common.edit'), onPress: () => openEditor(record) },
-        ...historyItems,
+        historyItem,
         record && getExtraAction?.(record),
         {
           icon: record?.active ? 'eye-off-outline' : 'eye-outline',

@@ -20,7 +20,7 @@ function formatOutboxItem(client, item, context) {
     formatters.formatInstant(item.change.at),
   ];
   const fieldLines = entry.fields
-    .filter((field) => field.newValue && !field.isImplied)
+    .filter((field) => field.newValue)
     .map(({ label, oldValue, newValue }) => {
       const value = oldValue ? `${oldValue.text} → ${newValue.text}` : newValue.text;
       return `  ${t('common.labelWithValue', { label, value })}`;

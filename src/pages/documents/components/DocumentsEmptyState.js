@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../../components/EmptyState';
-import { useHasRoute } from '../../../navigation/useHasRoute';
 
 /** @param {{ list: import('../hooks/useDocumentList').DocumentList, onUpload: () => void }} props */
 export function DocumentsEmptyState({
@@ -11,7 +10,7 @@ export function DocumentsEmptyState({
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const reportsAction = useHasRoute('Reports') && {
+  const reportsAction = {
     icon: 'file-chart-outline',
     label: t('documents.openReports'),
     onPress: () => navigation.navigate('Reports'),

@@ -16,7 +16,7 @@ import { styles } from '../styles/HelpStyles';
 import { GROUPS_BY_AREA } from '../topics/topicGroups';
 
 /**
- * All topics by area. One group at a time is expanded.
+ * All topics by area, in groups that expand.
  * @param {{ topics: import('../hooks/useTopicCatalog').CatalogTopic[] }} props
  */
 export function TopicAreas({ topics }) {

@@ -5,7 +5,6 @@ import { Circle } from '../../../components/Circle';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { useWindowLayout } from '../../../hooks/useWindowLayout';
-import { useHasRoute } from '../../../navigation/useHasRoute';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
 import { useTheme } from '../../../styles/useTheme';
 
@@ -14,10 +13,8 @@ export function ToolButton({ routeName, icon, label }) {
   const { colors, sizes } = useTheme();
   const styles = useStyles();
   const navigation = useNavigation();
-  const hasRoute = useHasRoute(routeName);
   const { isNarrow } = useWindowLayout();
 
-  if (!hasRoute) return null;
   return (
     <Touchable
       onPress={() => navigation.navigate(routeName)}
