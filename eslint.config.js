@@ -1,3 +1,5 @@
+const { readdirSync } = require('node:fs');
+const path = require('node:path');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const prettierConfig = require('eslint-config-prettier');
@@ -10,6 +12,8 @@ const UI_LAYERS = [['pages'], ['components', 'hooks']];
 const LOGIC_LAYERS = [['services'], ['sync'], ['api', 'storage', 'stores'], ['entities', 'utils']];
 const LAYERS = [...UI_LAYERS, ...LOGIC_LAYERS];
 const LOGIC_DIRECTORIES = [...LOGIC_LAYERS.flat(), 'templates'];
+
+const PAGE_MODULES = readdirSync(path.join(__dirname, 'src/pages'));
 
 const getSourcePaths = (directories) => directories.map((directory) => `./src/${directory}`);
 
@@ -26,6 +30,11 @@ const IMPORT_ZONES = [
     from: './src/navigation',
     message: 'Logic does not depend on screens.',
   },
+  ...PAGE_MODULES.map((name) => ({
+    target: ['./src/*.js', './src/navigation/**', `./src/pages/!(${name})/**`],
+    from: `./src/pages/${name}/*/**/*.js`,
+    message: "A module's subdirectories are private. Move shared code to components/ or hooks/.",
+  })),
   {
     target: ['./index.js', './src'],
     from: ['./dev', './e2e', './test'],

@@ -6,7 +6,7 @@ import { useSettings } from '../hooks/useRecords';
 import { SessionContext, useSessionState } from '../hooks/useSession';
 import { useSyncState } from '../hooks/useSync';
 import { WorkspaceClientContext } from '../hooks/useWorkspaceClient';
-import { useSignInLinks } from '../pages/auth/hooks/useSignInLinks';
+import { useSignInLinks } from '../hooks/useSignInLinks';
 import { restoreSession } from '../services/session/restoreSession';
 import { closeOpenWorkspace, createSessionClient } from '../services/session/sessionClient';
 import { selectSessionPhase } from '../stores/sessionStore';

@@ -4,8 +4,8 @@ import { useMemo } from 'react';
 
 import { ModalHost } from '../components/ModalHost';
 import { useAppLanguage } from '../hooks/useAppLanguage';
-import { HelpProvider } from '../pages/help/components/HelpProvider';
-import { HelpSheet } from '../pages/help/components/HelpSheet';
+import { HelpProvider } from '../components/HelpProvider';
+import { HelpSheet } from '../pages/help/HelpSheet';
 import { createNavigationTheme } from '../styles/libraryThemes';
 import { useTheme } from '../styles/useTheme';
 

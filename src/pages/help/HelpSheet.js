@@ -1,22 +1,22 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { BottomSheet } from '../../../components/BottomSheet';
-import { Button } from '../../../components/Button';
-import { IconButton } from '../../../components/IconButton';
-import { IconCircle } from '../../../components/IconCircle';
-import { useHelp } from '../../../hooks/useHelp';
-import { getTopicTitle } from '../../../locales/i18n';
-import { createThemedStyles } from '../../../styles/createThemedStyles';
-import { useTopicContext } from '../hooks/useTopicContext';
-import { getTopicGroup } from '../topics/topicGroups';
-import { findTopicRoute } from '../topics/topicRoutes';
-import { getTopic } from '../topics/topics';
-import { TopicBody } from './TopicBody';
+import { BottomSheet } from '../../components/BottomSheet';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { IconCircle } from '../../components/IconCircle';
+import { useHelp } from '../../hooks/useHelp';
+import { getTopicTitle } from '../../locales/i18n';
+import { createThemedStyles } from '../../styles/createThemedStyles';
+import { useTopicContext } from './hooks/useTopicContext';
+import { getTopicGroup } from './topics/topicGroups';
+import { findTopicRoute } from './topics/topicRoutes';
+import { getTopic } from './topics/topics';
+import { TopicBody } from './components/TopicBody';
 
 /**
  * Shows the topic opened through `useHelp`, and the topics reached from it.
- * @param {{ routes: import('../../../navigation/routes').RouteDefinition[] }} props
+ * @param {{ routes: import('../../navigation/routes').RouteDefinition[] }} props
  */
 export function HelpSheet({ routes }) {
   const styles = useStyles();

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 
-import { HelpContext } from '../../../hooks/useHelp';
+import { HelpContext } from '../hooks/useHelp';
 
 /** Holds the topic that a screen's `HelpSheet` was opened with. */
 export function HelpProvider({ children }) {

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { createTestWorkspace } from '../../../../test/createTestWorkspace';
-import { pressButton } from '../../../../test/recordScreens';
-import { renderScreen } from '../../../../test/renderScreen';
-import { HelpButton } from '../../../components/HelpButton';
+import { createTestWorkspace } from '../../../test/createTestWorkspace';
+import { pressButton } from '../../../test/recordScreens';
+import { renderScreen } from '../../../test/renderScreen';
+import { HelpButton } from '../../components/HelpButton';
 
 async function openTopic(topicId, options) {
   renderScreen(<HelpButton topic={topicId} />, options);

@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAdapters } from '../../../hooks/useAdapters';
-import { useSession, useSessionState } from '../../../hooks/useSession';
-import { useToast } from '../../../hooks/useToast';
-import { parseSignInLink, signInWithLinkToken } from '../../../services/session/signIn';
+import { useAdapters } from './useAdapters';
+import { useSession, useSessionState } from './useSession';
+import { useToast } from './useToast';
+import { parseSignInLink, signInWithLinkToken } from '../services/session/signIn';
 
 /** Signs in with a magic link that started the app or arrives while it runs. */
 export function useSignInLinks() {
