@@ -31,9 +31,11 @@ export function GenerateSection({ report: { options, isExporting, errorMessage, 
         disabled={count === 0}
         onPress={startExport}
       />
-      <AppText aria-live="polite" variant="bodySmall" color="textSecondary" align="center">
-        {count > 0 ? t('reports.summary', { recordCount }) : t('reports.noMatches')}
-      </AppText>
+      <View accessible aria-live="polite">
+        <AppText variant="bodySmall" color="textSecondary" align="center">
+          {count > 0 ? t('reports.summary', { recordCount }) : t('reports.noMatches')}
+        </AppText>
+      </View>
     </View>
   );
 }
