@@ -7,11 +7,6 @@ use crate::models::caller::Membership;
 use crate::models::team::{Invitation, ReceivedInvitation};
 use crate::models::workspace::Role;
 
-pub struct ConsumedInvitation {
-    pub workspace_id: Uuid,
-    pub role: Role,
-}
-
 /// Inviting an address again renews its invitation.
 pub async fn upsert_invitation(
     executor: impl PgExecutor<'_>,
@@ -69,17 +64,15 @@ pub async fn list_for_email(
     .await
 }
 
-/// Deletes the invitation if it is unexpired and addressed to `user_id`.
-pub async fn consume_invitation(
+/// Returns `None` unless the invitation is unexpired and addressed to `user_id`.
+pub async fn find_workspace_id(
     executor: impl PgExecutor<'_>,
     id: Uuid,
     user_id: Uuid,
-) -> Result<Option<ConsumedInvitation>> {
-    sqlx::query_as!(
-        ConsumedInvitation,
-        r#"delete from invitations
-           where id = $1 and email = (select email from users where id = $2) and expires_at > now()
-           returning workspace_id, role as "role: _""#,
+) -> Result<Option<Uuid>> {
+    sqlx::query_scalar!(
+        "select workspace_id from invitations
+         where id = $1 and email = (select email from users where id = $2) and expires_at > now()",
         id,
         user_id
     )
@@ -87,20 +80,20 @@ pub async fn consume_invitation(
     .await
 }
 
-/// Returns whether the workspace had that invitation.
+/// Returns the invitation's role, or `None` when the workspace has no such invitation.
 pub async fn delete_invitation(
     executor: impl PgExecutor<'_>,
     workspace_id: Uuid,
     id: Uuid,
-) -> Result<bool> {
-    let result = sqlx::query!(
-        "delete from invitations where workspace_id = $1 and id = $2",
+) -> Result<Option<Role>> {
+    sqlx::query_scalar!(
+        r#"delete from invitations where workspace_id = $1 and id = $2
+           returning role as "role: Role""#,
         workspace_id,
         id
     )
-    .execute(executor)
-    .await?;
-    Ok(result.rows_affected() > 0)
+    .fetch_optional(executor)
+    .await
 }
 
 pub async fn delete_expired(executor: impl PgExecutor<'_>) -> Result<()> {

@@ -1,4 +1,4 @@
-use sqlx::{PgExecutor, Result};
+use sqlx::{PgConnection, PgExecutor, Result};
 use uuid::Uuid;
 
 use crate::models::account::User;
@@ -43,6 +43,22 @@ pub async fn find_credentials(
     )
     .fetch_optional(executor)
     .await
+}
+
+/// Blocks a password change until the transaction on `connection` ends. Returns false when the
+/// password has changed since `credentials` were read.
+pub async fn lock_credentials(
+    connection: &mut PgConnection,
+    credentials: &Credentials,
+) -> Result<bool> {
+    let row = sqlx::query!(
+        "select id from users where id = $1 and password_hash = $2 for share",
+        credentials.user_id,
+        credentials.password_hash
+    )
+    .fetch_optional(connection)
+    .await?;
+    Ok(row.is_some())
 }
 
 pub async fn update_password_hash(

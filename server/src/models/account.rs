@@ -55,7 +55,7 @@ pub struct LoginRequest {
 pub struct SetPasswordRequest {
     #[validate(length(min = MIN_PASSWORD_LENGTH, max = MAX_LINE_LENGTH))]
     pub password: String,
-    /// Required to replace a password, except for 15 minutes after signing in with a magic link.
+    /// Required, except for 15 minutes after signing in with a magic link.
     pub current_password: Option<String>,
 }
 

@@ -67,9 +67,9 @@ async fn withdraw_invitation(
     Admin(admin): Admin,
     Path(path): Path<IdPath>,
 ) -> ApiResult<NoContent> {
-    if !db::invitations::delete_invitation(&state.pool, admin.workspace.id, path.id).await? {
-        return Err(ApiError::not_found("invitation"));
-    }
+    db::invitations::delete_invitation(&state.pool, admin.workspace.id, path.id)
+        .await?
+        .ok_or_else(|| ApiError::not_found("invitation"))?;
     Ok(NoContent)
 }
 

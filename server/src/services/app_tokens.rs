@@ -1,6 +1,7 @@
 use sqlx::PgPool;
 use uuid::Uuid;
 
+use super::authentication::begin_admin_transaction;
 use super::secrets::{generate_token, hash_token};
 use super::team_audit::{Snapshot, audit_create, audit_delete};
 use crate::db;
@@ -15,7 +16,7 @@ pub async fn create_app_token(
 ) -> ApiResult<CreatedAppToken> {
     let token = format!("{APP_TOKEN_PREFIX}{}", generate_token());
     let token_hash = hash_token(&token);
-    let mut transaction = pool.begin().await?;
+    let mut transaction = begin_admin_transaction(pool, admin).await?;
     let app_token =
         db::app_tokens::insert_token(&mut *transaction, admin.workspace.id, request, &token_hash)
             .await?;
@@ -25,7 +26,7 @@ pub async fn create_app_token(
 }
 
 pub async fn revoke_app_token(pool: &PgPool, admin: &Membership, id: Uuid) -> ApiResult<()> {
-    let mut transaction = pool.begin().await?;
+    let mut transaction = begin_admin_transaction(pool, admin).await?;
     let app_token = db::app_tokens::delete_token(&mut *transaction, admin.workspace.id, id)
         .await?
         .ok_or_else(|| ApiError::not_found("app token"))?;

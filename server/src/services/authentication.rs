@@ -1,6 +1,6 @@
 //! Resolves a bearer token to its caller on every request, so that a revocation applies at once.
 
-use sqlx::PgConnection;
+use sqlx::{PgConnection, PgPool, PgTransaction};
 use uuid::Uuid;
 
 use super::secrets::{Signer, hash_token};
@@ -62,9 +62,31 @@ async fn resolve_token(
     } else {
         None
     };
-    principal.ok_or_else(|| {
-        ApiError::new(ErrorCode::Unauthorized, "the bearer token is invalid, expired or revoked")
-    })
+    principal.ok_or_else(build_unauthorized_error)
+}
+
+pub fn build_unauthorized_error() -> ApiError {
+    ApiError::new(ErrorCode::Unauthorized, "the bearer token is invalid, expired or revoked")
+}
+
+/// Locks the workspace and reads `membership` again: the member may have been demoted or removed
+/// while the request waited for its body or for the lock.
+pub async fn lock_and_refresh_membership(
+    connection: &mut PgConnection,
+    membership: &Membership,
+) -> ApiResult<Membership> {
+    db::workspaces::lock_workspace(connection, membership.workspace.id).await?;
+    get_membership(connection, membership.workspace.id, membership.user_id).await
+}
+
+/// Starts a transaction in which the workspace is locked and `admin` still has that role.
+pub async fn begin_admin_transaction(
+    pool: &PgPool,
+    admin: &Membership,
+) -> ApiResult<PgTransaction<'static>> {
+    let mut transaction = pool.begin().await?;
+    lock_and_refresh_membership(&mut transaction, admin).await?.require_admin()?;
+    Ok(transaction)
 }
 
 async fn get_membership(

@@ -1,8 +1,9 @@
 use std::time::Duration;
 
-use sqlx::PgPool;
+use sqlx::{PgExecutor, PgPool};
 use uuid::Uuid;
 
+use super::authentication::begin_admin_transaction;
 use super::mail::translations::select_translation;
 use super::mail::{InvitationDetails, render_invitation_mail};
 use super::members::add_member;
@@ -28,11 +29,7 @@ pub async fn create_invitation(
     let (pool, workspace) = (&state.pool, &admin.workspace);
     let recipient = parse_email(&request.email)?;
     let email = recipient.to_string();
-    let members = db::members::list_members(pool, workspace.id).await?;
-    if members.iter().any(|member| member.email == email) {
-        let error = ErrorDetail::new(ErrorCode::AlreadyMember, "email belongs to a current member");
-        return Err(error.with_field("email").into());
-    }
+    require_non_member(pool, workspace.id, &email).await?;
     INVITATIONS_PER_INVITER.count_request(pool, admin.user_id).await?;
     INVITATIONS_PER_EMAIL.count_request(pool, &email).await?;
 
@@ -51,8 +48,33 @@ pub async fn create_invitation(
         ApiError::new(ErrorCode::ServiceUnavailable, "the SMTP server did not accept the mail")
     })?;
 
-    Ok(db::invitations::upsert_invitation(pool, admin, &email, request.role, INVITATION_LIFETIME)
-        .await?)
+    let mut transaction = begin_admin_transaction(pool, admin).await?;
+    // The recipient may have accepted an earlier invitation meanwhile. A second one would let them
+    // rejoin after a removal.
+    require_non_member(&mut *transaction, workspace.id, &email).await?;
+    let invitation = db::invitations::upsert_invitation(
+        &mut *transaction,
+        admin,
+        &email,
+        request.role,
+        INVITATION_LIFETIME,
+    )
+    .await?;
+    transaction.commit().await?;
+    Ok(invitation)
+}
+
+async fn require_non_member(
+    executor: impl PgExecutor<'_>,
+    workspace_id: Uuid,
+    email: &str,
+) -> ApiResult<()> {
+    let members = db::members::list_members(executor, workspace_id).await?;
+    if members.iter().any(|member| member.email == email) {
+        let error = ErrorDetail::new(ErrorCode::AlreadyMember, "email belongs to a current member");
+        return Err(error.with_field("email").into());
+    }
+    Ok(())
 }
 
 pub async fn accept_invitation(
@@ -61,14 +83,21 @@ pub async fn accept_invitation(
     invitation_id: Uuid,
     display_name: &str,
 ) -> ApiResult<WorkspaceSummary> {
+    let build_error = || ApiError::not_found("invitation");
     let mut transaction = pool.begin().await?;
-    let invitation = db::invitations::consume_invitation(&mut *transaction, invitation_id, user_id)
+    let workspace_id =
+        db::invitations::find_workspace_id(&mut *transaction, invitation_id, user_id)
+            .await?
+            .ok_or_else(build_error)?;
+    // `create_invitation` also locks the workspace before the invitation, so they cannot deadlock.
+    db::workspaces::lock_workspace(&mut transaction, workspace_id).await?;
+    let role = db::invitations::delete_invitation(&mut *transaction, workspace_id, invitation_id)
         .await?
-        .ok_or_else(|| ApiError::not_found("invitation"))?;
+        .ok_or_else(build_error)?;
     let workspace = WorkspaceSummary {
-        id: invitation.workspace_id,
-        name: db::workspaces::get_name(&mut *transaction, invitation.workspace_id).await?,
-        role: invitation.role,
+        id: workspace_id,
+        name: db::workspaces::get_name(&mut *transaction, workspace_id).await?,
+        role,
         display_name: display_name.trim().to_owned(),
     };
     let membership = Membership { user_id, workspace };

@@ -1,6 +1,7 @@
 use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;
 
+use super::authentication::lock_and_refresh_membership;
 use super::team_audit::{Snapshot, audit_create, audit_delete, audit_update};
 use crate::db;
 use crate::error::{ApiError, ApiResult};
@@ -26,12 +27,13 @@ pub async fn update_member(
     user_id: Uuid,
     request: UpdateMemberRequest,
 ) -> ApiResult<Member> {
+    let mut transaction = pool.begin().await?;
+    let author = lock_and_refresh_membership(&mut transaction, author).await?;
     if user_id != author.user_id || request.role.is_some() {
         author.require_admin()?;
     }
     let workspace_id = author.workspace.id;
-    let mut transaction = pool.begin().await?;
-    let before = lock_and_get_member(&mut transaction, workspace_id, user_id).await?;
+    let before = get_member(&mut transaction, workspace_id, user_id).await?;
     let after = Member {
         display_name: request
             .display_name
@@ -44,32 +46,31 @@ pub async fn update_member(
     };
     db::members::update_member(&mut *transaction, workspace_id, &after).await?;
     require_remaining_admin(&mut transaction, workspace_id).await?;
-    audit_update(&mut transaction, author, take_snapshot(&before), take_snapshot(&after)).await?;
+    audit_update(&mut transaction, &author, take_snapshot(&before), take_snapshot(&after)).await?;
     transaction.commit().await?;
     Ok(after)
 }
 
 /// Members may leave. Removing someone else needs an admin.
 pub async fn remove_member(pool: &PgPool, author: &Membership, user_id: Uuid) -> ApiResult<()> {
+    let mut transaction = pool.begin().await?;
+    let author = lock_and_refresh_membership(&mut transaction, author).await?;
     if user_id != author.user_id {
         author.require_admin()?;
     }
     let workspace_id = author.workspace.id;
-    let mut transaction = pool.begin().await?;
-    let member = lock_and_get_member(&mut transaction, workspace_id, user_id).await?;
+    let member = get_member(&mut transaction, workspace_id, user_id).await?;
     db::members::mark_removed(&mut *transaction, workspace_id, user_id).await?;
     require_remaining_admin(&mut transaction, workspace_id).await?;
-    audit_delete(&mut transaction, author, take_snapshot(&member)).await?;
+    audit_delete(&mut transaction, &author, take_snapshot(&member)).await?;
     Ok(transaction.commit().await?)
 }
 
-/// The lock keeps two admins from each leaving on the assumption that the other stays.
-async fn lock_and_get_member(
+async fn get_member(
     connection: &mut PgConnection,
     workspace_id: Uuid,
     user_id: Uuid,
 ) -> ApiResult<Member> {
-    db::workspaces::lock_workspace(connection, workspace_id).await?;
     let members = db::members::list_members(connection, workspace_id).await?;
     members
         .into_iter()
@@ -77,6 +78,7 @@ async fn lock_and_get_member(
         .ok_or_else(|| ApiError::not_found("member"))
 }
 
+/// The workspace must be locked, or two admins could leave concurrently.
 async fn require_remaining_admin(
     connection: &mut PgConnection,
     workspace_id: Uuid,

@@ -1,6 +1,7 @@
 use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;
 
+use super::authentication::begin_admin_transaction;
 use super::members::add_member;
 use super::sync::{SubmittedChange, apply_changes};
 use super::team_audit::{Snapshot, audit_create, audit_update};
@@ -90,8 +91,7 @@ pub async fn rename_workspace(
     name: &str,
 ) -> ApiResult<WorkspaceSummary> {
     let (id, name) = (admin.workspace.id, name.trim());
-    let mut transaction = pool.begin().await?;
-    db::workspaces::lock_workspace(&mut transaction, id).await?;
+    let mut transaction = begin_admin_transaction(pool, &admin).await?;
     let before =
         Snapshot::of_workspace(id, &db::workspaces::get_name(&mut *transaction, id).await?);
     db::workspaces::update_name(&mut *transaction, id, name).await?;

@@ -94,6 +94,22 @@ async fn a_current_member_cannot_be_invited(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn no_invitation_is_stored_for_a_recipient_who_joins_concurrently(pool: PgPool) {
+    let (server, admin) = start_with_workspace(pool).await;
+    server.sign_in(COLLEAGUE_EMAIL).await;
+    let join_sql = "select from workspaces for no key update;
+                    insert into members (workspace_id, user_id, display_name, role)
+                    select workspaces.id, users.id, 'Ben Okafor', 'user'
+                    from workspaces join users on users.id <> owner_id";
+
+    let request = invite_office_user(&admin, COLLEAGUE_EMAIL);
+    let response = server.commit_during_request(join_sql, request).await;
+
+    assert_eq!(response.get_error(), (409, "already_member"));
+    assert_eq!(admin.get("/invitations").await.body["invitations"], json!([]));
+}
+
+#[sqlx::test]
 async fn an_smtp_failure_is_503_and_stores_no_invitation(pool: PgPool) {
     let (_server, admin) = start_with_workspace(pool).await;
 

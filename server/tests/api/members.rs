@@ -1,3 +1,5 @@
+use reqwest::Method;
+
 use crate::support::*;
 
 const LAST_ADMIN: (u16, &str) = (409, "last_admin");
@@ -37,6 +39,34 @@ async fn a_demotion_applies_to_the_next_request(pool: PgPool) {
     admin.patch(&colleague.get_member_path(), json!({ "role": "user" })).await.expect_success();
 
     assert_eq!(colleague.get("/app-tokens").await.get_error(), (403, "forbidden"));
+}
+
+#[sqlx::test]
+async fn a_demotion_applies_to_an_admin_request_in_progress(pool: PgPool) {
+    let (server, admin) = start_with_workspace(pool).await;
+    let colleague = server.add_member(&admin, COLLEAGUE_EMAIL, "user").await;
+    let (_, token_path) = admin.connect_app("readOnly", false).await;
+    let demotion_sql = "select from workspaces for no key update;
+                        update members set role = 'user' where display_name = 'Ben Okafor'";
+    let body = json!({
+        "role": "admin", "name": "Harbor", "access": "readWrite", "email": "kim@example.com",
+    });
+
+    for (method, path) in [
+        (Method::PATCH, "/workspace"),
+        (Method::PATCH, &colleague.get_member_path()),
+        (Method::DELETE, &admin.get_member_path()),
+        (Method::POST, "/invitations"),
+        (Method::POST, "/app-tokens"),
+        (Method::DELETE, &token_path),
+    ] {
+        server.execute_sql("update members set role = 'admin'").await;
+
+        let request = send_request(colleague.build_request(method, path).json(&body));
+        let response = server.commit_during_request(demotion_sql, request).await;
+
+        assert_eq!(response.get_error(), (403, "forbidden"), "{path}");
+    }
 }
 
 #[sqlx::test]

@@ -1,14 +1,15 @@
 use std::collections::HashMap;
+use std::time::Duration;
 
 use registra_server::config::Config;
 use registra_server::server::serve;
 use registra_server::state::AppState;
 use serde_json::json;
-use sqlx::PgPool;
+use sqlx::{PgPool, PgTransaction};
 use tempfile::TempDir;
 use tokio::net::TcpListener;
 
-use super::{Client, FakeSmtpServer, ReceivedMail, await_with_timeout, get_text};
+use super::{Client, FakeSmtpServer, ReceivedMail, TestResponse, await_with_timeout, get_text};
 
 pub const ADMIN_EMAIL: &str = "ana@example.com";
 pub const COLLEAGUE_EMAIL: &str = "ben@example.com";
@@ -75,6 +76,39 @@ impl TestServer {
 
     pub async fn query_text(&self, sql: &'static str) -> String {
         sqlx::query_scalar(sql).fetch_one(&self.state.pool).await.unwrap()
+    }
+
+    /// Returns an open transaction that holds the locks of `sql`.
+    pub async fn execute_uncommitted_sql(&self, sql: &'static str) -> PgTransaction<'static> {
+        let mut transaction = self.state.pool.begin().await.unwrap();
+        sqlx::raw_sql(sql).execute(&mut *transaction).await.unwrap();
+        transaction
+    }
+
+    pub async fn wait_for_blocked_queries(&self, query_count: usize) {
+        let sql = "select count(*)::text from pg_stat_activity
+                   where datname = current_database() and wait_event_type = 'Lock'";
+        await_with_timeout(async {
+            while self.query_text(sql).await != query_count.to_string() {
+                tokio::time::sleep(Duration::from_millis(10)).await;
+            }
+        })
+        .await;
+    }
+
+    /// Runs `sql` before `request`, and commits it once `request` waits for one of its locks.
+    pub async fn commit_during_request(
+        &self,
+        sql: &'static str,
+        request: impl Future<Output = TestResponse>,
+    ) -> TestResponse {
+        let transaction = self.execute_uncommitted_sql(sql).await;
+        let commit = async {
+            self.wait_for_blocked_queries(1).await;
+            transaction.commit().await.unwrap();
+        };
+        let (response, ()) = tokio::join!(request, commit);
+        response
     }
 
     pub async fn request_magic_link(&self, email: &str) -> ReceivedMail {
