@@ -1,5 +1,6 @@
 use aide::openapi::{OpenApi, SecurityScheme};
 use axum::Json;
+use heck::ToUpperCamelCase;
 use strum::IntoEnumIterator;
 
 use crate::middleware::authentication::SECURITY_SCHEME;
@@ -14,7 +15,9 @@ pub fn render_document() -> String {
     // No route's body refers to these schemas, so aide would leave them out.
     aide::generate::in_context(|context| {
         for entity_type in EntityType::iter() {
-            (entity_type.definition().register_schema)(&mut context.schema);
+            let name = entity_type.as_str().to_upper_camel_case();
+            let schema = (entity_type.definition().build_schema)(&mut context.schema);
+            context.schema.definitions_mut().insert(name, schema.to_value());
         }
         context.schema.subschema_for::<LiveCredentials>();
         context.schema.subschema_for::<LiveNotification>();

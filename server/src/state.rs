@@ -2,6 +2,7 @@ use std::sync::Arc;
 
 use anyhow::Context;
 use sqlx::PgPool;
+use tokio::sync::Semaphore;
 use tokio_util::sync::CancellationToken;
 use tokio_util::task::TaskTracker;
 
@@ -11,6 +12,7 @@ use crate::services::live::LiveHub;
 use crate::services::mail::Mailer;
 use crate::services::password_hashing::HashingPool;
 use crate::services::secrets::Signer;
+use crate::services::verification::MAX_CONCURRENT_VERIFICATIONS;
 
 /// What handlers share. All durable state is in PostgreSQL and `FILES_DIRECTORY`.
 #[derive(Clone)]
@@ -19,6 +21,7 @@ pub struct AppState {
     pub pool: PgPool,
     pub signer: Arc<Signer>,
     pub hashing_pool: HashingPool,
+    pub verification_semaphore: Arc<Semaphore>,
     pub mailer: Arc<Mailer>,
     pub file_store: Arc<FileStore>,
     pub live_hub: Arc<LiveHub>,
@@ -39,6 +42,7 @@ impl AppState {
             pool,
             signer: Arc::new(signer),
             hashing_pool: HashingPool::default(),
+            verification_semaphore: Arc::new(Semaphore::new(MAX_CONCURRENT_VERIFICATIONS)),
             mailer: Arc::new(mailer),
             file_store: Arc::new(file_store),
             live_hub: Arc::default(),

@@ -38,7 +38,7 @@ pub struct ConnectedApp {
     pub can_write_related: bool,
 }
 
-/// Anyone who may sync a workspace.
+/// A member or app token of the request's workspace.
 #[derive(Debug)]
 pub enum Caller {
     Member(Membership),

@@ -165,6 +165,14 @@ pub struct PulledRecord {
     pub fields: Json<Fields>,
 }
 
+impl PulledRecord {
+    pub fn add_missing_fields(&mut self) {
+        if let Ok(entity_type) = self.entity_type.parse::<EntityType>() {
+            entity_type.definition().add_missing_fields(&mut self.fields);
+        }
+    }
+}
+
 pub fn build_scalar_schema(_: &mut SchemaGenerator) -> Schema {
     json_schema!({ "type": ["string", "number", "boolean", "null"] })
 }

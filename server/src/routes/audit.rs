@@ -24,5 +24,5 @@ async fn verify_audit_trail(
     State(state): State<AppState>,
     Admin(admin): Admin,
 ) -> ApiResult<Json<AuditVerification>> {
-    Ok(Json(verification::verify_audit_trail(&state.pool, admin.workspace.id).await?))
+    verification::verify_audit_trail(&state, admin.workspace.id).await.map(Json)
 }

@@ -105,7 +105,7 @@ pub async fn verify_link(
     .await?;
     transaction.commit().await?;
 
-    // The owner of the address may be replacing a password that they failed to remember.
+    // Failed attempts with a forgotten password must not block a login with the new one.
     PASSWORD_ATTEMPTS_PER_EMAIL.reset_count(&state.pool, &email).await?;
     Ok(response)
 }

@@ -24,7 +24,7 @@ impl HashingPool {
     }
 }
 
-/// The right to compute one hash on the blocking thread pool.
+/// A permit to compute one hash on the blocking thread pool.
 pub struct HashingPermit(OwnedSemaphorePermit);
 
 impl HashingPermit {

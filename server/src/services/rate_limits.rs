@@ -6,7 +6,7 @@ use sqlx::PgPool;
 use crate::db;
 use crate::error::{ApiError, ApiResult};
 
-/// Generous, because a whole office shares one IP address.
+/// High, because a whole office shares one IP address.
 pub const SIGN_IN_REQUESTS_PER_IP: RateLimit =
     RateLimit::new("sign-in-ip", 3_000, Duration::from_mins(10));
 /// A correct password resets it. A magic link still works while it is exhausted.

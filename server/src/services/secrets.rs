@@ -25,7 +25,7 @@ struct SessionClaims {
     session_id: Uuid,
 }
 
-/// Everything that depends on `JWT_SECRET`.
+/// Signs session tokens and hashes sign-in codes with `JWT_SECRET`.
 pub struct Signer {
     encoding_key: EncodingKey,
     decoding_key: DecodingKey,

@@ -1,5 +1,6 @@
 //! Checks that the audit trail is intact, and that replaying it yields exactly the stored records.
 
+use anyhow::Context;
 use futures_util::TryStreamExt;
 use serde::Deserialize;
 use sqlx::{PgConnection, PgPool};
@@ -7,15 +8,32 @@ use uuid::Uuid;
 
 use crate::db;
 use crate::db::record_histories::RecordHistory;
+use crate::error::ApiResult;
 use crate::models::audit::{Conflicts, RawJson, select_applied_values};
 use crate::models::record::{FieldTimestamps, Fields, Record, RecordKey, Revision};
 use crate::models::timestamp::Timestamp;
 use crate::models::verification::{AuditVerification, RecordIdentifier, VerificationFailure};
+use crate::state::AppState;
+
+/// Each verification occupies a database connection, for minutes in a large workspace.
+pub const MAX_CONCURRENT_VERIFICATIONS: usize = 2;
 
 pub async fn verify_audit_trail(
-    pool: &PgPool,
+    state: &AppState,
     workspace_id: Uuid,
-) -> sqlx::Result<AuditVerification> {
+) -> ApiResult<AuditVerification> {
+    let semaphore = state.verification_semaphore.clone();
+    let permit = semaphore.acquire_owned().await.context("the semaphore is closed")?;
+    let pool = state.pool.clone();
+    // The task holds the permit, because a query keeps running when its request is cancelled.
+    let task = tokio::spawn(async move {
+        let _permit = permit;
+        verify_snapshot(&pool, workspace_id).await
+    });
+    Ok(task.await.context("the verification task failed")??)
+}
+
+async fn verify_snapshot(pool: &PgPool, workspace_id: Uuid) -> sqlx::Result<AuditVerification> {
     let mut transaction = db::begin_verification_snapshot(pool).await?;
     let entry_count = db::audit_entries::count_entries(&mut *transaction, workspace_id).await?;
     let (first_invalid_sequence, chain_failure) =
@@ -84,15 +102,23 @@ async fn find_invalid_record(
 fn check_history(history: &RecordHistory) -> Result<(), VerificationFailure> {
     let stored_row = history.stored_row.as_ref().ok_or(VerificationFailure::RecordMissing)?;
     let entries = history.entries.as_ref().ok_or(VerificationFailure::RecordUnaudited)?;
-    match (serde_json::from_str::<RecordRow>(stored_row.get()), replay_entries(history, entries)) {
-        (Ok(stored), Some(replayed)) if stored == replayed => Ok(()),
+    let entity_type =
+        history.entity_type.parse().map_err(|_| VerificationFailure::RecordAltered)?;
+    let key = RecordKey { entity_type, id: history.id };
+    match (parse_stored_row(key, stored_row), replay_entries(key, entries)) {
+        (Some(stored), Some(replayed)) if stored == replayed => Ok(()),
         _ => Err(VerificationFailure::RecordAltered),
     }
 }
 
+fn parse_stored_row(key: RecordKey, stored_row: &RawJson) -> Option<RecordRow> {
+    let mut row: RecordRow = serde_json::from_str(stored_row.get()).ok()?;
+    key.entity_type.definition().add_missing_fields(&mut row.fields);
+    Some(row)
+}
+
 /// Returns `None` when the entries are not ones that the merge could have written.
-fn replay_entries(history: &RecordHistory, entries: &RawJson) -> Option<RecordRow> {
-    let key = RecordKey { entity_type: history.entity_type.parse().ok()?, id: history.id };
+fn replay_entries(key: RecordKey, entries: &RawJson) -> Option<RecordRow> {
     let entries: Vec<EntryRow> = serde_json::from_str(entries.get()).ok()?;
     let mut revisions = entries.iter().map(EntryRow::to_revision);
     let created = Record::new(key, revisions.next()?);
@@ -122,8 +148,7 @@ impl EntryRow {
     }
 }
 
-/// Every column of `records` outside its primary key. `fields` holds empty fields too, so a
-/// release that adds a field to an entity also needs a migration that adds it to stored records.
+/// Every column of `records` outside its primary key.
 #[derive(PartialEq, Deserialize)]
 struct RecordRow {
     fields: Fields,

@@ -76,7 +76,7 @@ async fn requests_are_503_while_the_database_is_down(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn pushes_and_notifications_resume_when_the_database_is_back(pool: PgPool) {
+async fn pushes_and_notifications_resume_when_the_database_recovers(pool: PgPool) {
     let (proxy, _server, admin) = start_behind_proxy(pool).await;
     let mut socket = LiveSocket::subscribe(&admin).await;
     proxy.is_available.send_replace(false);

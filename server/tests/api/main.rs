@@ -1,6 +1,7 @@
 //! Every test runs the real server on loopback, with a PostgreSQL database of its own. They share
 //! one binary because two `#[sqlx::test]` processes on one cluster collide.
 
+mod added_fields;
 mod app_tokens;
 mod audit_entries;
 mod authorization;

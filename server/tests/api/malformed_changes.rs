@@ -56,6 +56,46 @@ async fn a_superseded_value_of_the_wrong_type_is_rejected(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn active_and_deleted_must_be_booleans(pool: PgPool) {
+    let (_server, admin) = start_with_workspace(pool).await;
+    let customer = admin.create_customer(json!({})).await;
+
+    for (field, old_value) in [("active", true), ("deleted", false)] {
+        for new_value in [json!(null), json!("true"), json!(1)] {
+            let change = customer.build_update(field, old_value, new_value);
+            assert_eq!(admin.push_change(change).await, format!("invalid_field {field}"));
+        }
+    }
+}
+
+#[sqlx::test]
+async fn an_old_value_has_the_length_limit_of_its_field(pool: PgPool) {
+    let (_server, admin) = start_with_workspace(pool).await;
+    let customer = admin.create_customer(json!({})).await;
+
+    for (field, length, expected) in [
+        ("city", 254, "accepted"),
+        ("city", 255, "invalid_field city"),
+        ("notes", 2000, "accepted"),
+        ("notes", 2001, "invalid_field notes"),
+    ] {
+        let change = customer.build_update(field, "é".repeat(length), "York");
+        assert_eq!(admin.push_change(change).await, expected, "{field} {length}");
+    }
+}
+
+#[sqlx::test]
+async fn a_superseded_value_above_the_length_limit_is_rejected(pool: PgPool) {
+    let (_server, admin) = start_with_workspace(pool).await;
+    let customer = admin.create_customer(json!({})).await;
+    admin.apply_change(set_timestamp(customer.build_update("city", "Leeds", "York"), MARCH)).await;
+
+    let change = set_timestamp(customer.build_update("city", "Leeds", "x".repeat(255)), FEBRUARY);
+
+    assert_eq!(admin.push_change(change).await, "invalid_field city");
+}
+
+#[sqlx::test]
 async fn nul_or_a_lone_surrogate_in_any_string_is_rejected(pool: PgPool) {
     let (_server, admin) = start_with_workspace(pool).await;
 

@@ -4,7 +4,7 @@ fn build_planning_change() -> Value {
     set_source_app(build_resource_create(), "planning")
 }
 
-fn build_decentralization(client: &Client) -> Value {
+fn build_decentralized_mode_update(client: &Client) -> Value {
     client.get_settings_record().build_update("mode", "centralized", "decentralized")
 }
 
@@ -30,7 +30,7 @@ async fn another_apps_write_is_kept_and_flagged_in_centralized_mode(pool: PgPool
 #[sqlx::test]
 async fn another_apps_write_is_not_flagged_in_decentralized_mode(pool: PgPool) {
     let (_server, admin) = start_with_workspace(pool).await;
-    admin.apply_change(build_decentralization(&admin)).await;
+    admin.apply_change(build_decentralized_mode_update(&admin)).await;
 
     assert_eq!(admin.apply_change(build_planning_change()).await["flagged"], false);
 }
@@ -42,7 +42,7 @@ async fn the_mode_before_each_change_of_a_batch_decides_its_flag(pool: PgPool) {
 
     admin
         .push_changes(&[
-            set_source_app(build_decentralization(&admin), "planning"),
+            set_source_app(build_decentralized_mode_update(&admin), "planning"),
             build_planning_change(),
         ])
         .await;

@@ -18,14 +18,14 @@ fn list_sequences(pages: &[Value], key: &str) -> Vec<i64> {
 }
 
 /// Creates a record, and returns the path that pulls what follows it.
-async fn sync_one_record(server: &TestServer, client: &Client) -> String {
-    server.execute_sql("alter table audit_entries disable trigger user").await;
+async fn sync_one_record(client: &Client) -> String {
     client.apply_change(build_resource_create()).await;
     format!("/sync/pull?since={}", get_text(&client.pull_page("").await["cursor"]))
 }
 
 async fn restore_initial_state(server: &TestServer) {
-    let sql = "delete from audit_entries where sequence > 3;
+    let sql = "alter table audit_entries disable trigger user;
+               delete from audit_entries where sequence > 3;
                delete from records where sequence > 3;
                update workspaces set last_sequence = 3,
                    last_hash = (select hash from audit_entries where sequence = 3)";
@@ -142,7 +142,7 @@ async fn a_malformed_cursor_is_400(pool: PgPool) {
 #[sqlx::test]
 async fn a_cursor_newer_than_a_restored_backup_is_409(pool: PgPool) {
     let (server, admin) = start_with_workspace(pool).await;
-    let pull_path = sync_one_record(&server, &admin).await;
+    let pull_path = sync_one_record(&admin).await;
 
     restore_initial_state(&server).await;
 
@@ -152,7 +152,7 @@ async fn a_cursor_newer_than_a_restored_backup_is_409(pool: PgPool) {
 #[sqlx::test]
 async fn a_cursor_is_409_after_a_rewrite_with_a_valid_hash_chain(pool: PgPool) {
     let (server, admin) = start_with_workspace(pool).await;
-    let pull_path = sync_one_record(&server, &admin).await;
+    let pull_path = sync_one_record(&admin).await;
 
     restore_initial_state(&server).await;
     admin.push_changes(&build_resource_creates(2)).await;

@@ -101,7 +101,7 @@ async fn an_id_repeated_within_a_batch_returns_its_first_result(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn a_rejection_is_repeated_after_its_cause_is_gone(pool: PgPool) {
+async fn a_rejection_is_repeated_after_its_cause_is_removed(pool: PgPool) {
     let (_server, admin) = start_with_workspace(pool).await;
     let holder = admin.create_customer(json!({ "code": "C001" })).await;
     let change =

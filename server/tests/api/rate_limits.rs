@@ -26,7 +26,7 @@ async fn advance_15_minutes(server: &TestServer) {
     server.execute_sql("update rate_limits set expires_at = expires_at - interval '15 min'").await;
 }
 
-async fn verify_from(server: &TestServer, forwarded_for: &str) -> u16 {
+async fn send_forwarded_request(server: &TestServer, forwarded_for: &str) -> u16 {
     let request = server.anonymous.build_request(Method::POST, "/auth/magic/verify");
     send_request(
         request.header("X-Forwarded-For", forwarded_for).json(&json!({ "token": "unknown" })),
@@ -36,7 +36,7 @@ async fn verify_from(server: &TestServer, forwarded_for: &str) -> u16 {
 }
 
 async fn exhaust_ip_limit(server: &TestServer, forwarded_for: &str) {
-    verify_from(server, forwarded_for).await;
+    send_forwarded_request(server, forwarded_for).await;
     server.execute_sql("update rate_limits set request_count = 3000").await;
 }
 
@@ -49,7 +49,7 @@ async fn the_sixth_link_request_is_429_even_for_an_address_that_gets_no_mail(poo
 }
 
 #[sqlx::test]
-async fn retry_after_is_the_rest_of_the_window(pool: PgPool) {
+async fn retry_after_is_the_remaining_time_of_the_window(pool: PgPool) {
     let server = TestServer::start(pool, &[]).await;
     request_five_links(&server).await;
 
@@ -122,7 +122,7 @@ async fn x_forwarded_for_is_ignored_without_a_trusted_proxy(pool: PgPool) {
 
     exhaust_ip_limit(&server, "192.0.2.1").await;
 
-    assert_eq!(verify_from(&server, "192.0.2.2").await, 429);
+    assert_eq!(send_forwarded_request(&server, "192.0.2.2").await, 429);
 }
 
 #[sqlx::test]
@@ -131,8 +131,8 @@ async fn x_forwarded_for_is_counted_from_the_right(pool: PgPool) {
 
     exhaust_ip_limit(&server, "192.0.2.1").await;
 
-    assert_eq!(verify_from(&server, "192.0.2.2, 192.0.2.1").await, 429);
-    assert_eq!(verify_from(&server, "192.0.2.1, 192.0.2.2").await, 401);
+    assert_eq!(send_forwarded_request(&server, "192.0.2.2, 192.0.2.1").await, 429);
+    assert_eq!(send_forwarded_request(&server, "192.0.2.1, 192.0.2.2").await, 401);
 }
 
 #[sqlx::test]
@@ -141,6 +141,6 @@ async fn ipv6_addresses_are_limited_per_64_bit_prefix(pool: PgPool) {
 
     exhaust_ip_limit(&server, "2001:db8:0:1::1").await;
 
-    assert_eq!(verify_from(&server, "2001:db8:0:1::2").await, 429);
-    assert_eq!(verify_from(&server, "2001:db8:0:2::1").await, 401);
+    assert_eq!(send_forwarded_request(&server, "2001:db8:0:1::2").await, 429);
+    assert_eq!(send_forwarded_request(&server, "2001:db8:0:2::1").await, 401);
 }

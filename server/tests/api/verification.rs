@@ -1,3 +1,5 @@
+use futures_util::future::join_all;
+
 use crate::support::*;
 
 struct Verification {
@@ -128,6 +130,20 @@ async fn an_altered_record_field_is_found(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn a_removed_record_field_is_found(pool: PgPool) {
+    let sql = "update records set fields = fields - 'city' where sequence = 6";
+
+    verify_after_sql(pool, sql).await.assert_invalid_record("customer", "record_altered");
+}
+
+#[sqlx::test]
+async fn a_record_without_the_deleted_field_is_found(pool: PgPool) {
+    let sql = "update records set fields = fields - 'deleted' where sequence = 6";
+
+    verify_after_sql(pool, sql).await.assert_invalid_record("customer", "record_altered");
+}
+
+#[sqlx::test]
 async fn an_altered_record_author_is_found(pool: PgPool) {
     let sql = "update records set updated_by = null where sequence = 6";
 
@@ -155,4 +171,22 @@ async fn an_inserted_record_is_found(pool: PgPool) {
                insert into records select * from copied";
 
     verify_after_sql(pool, sql).await.assert_invalid_record("activity", "record_unaudited");
+}
+
+#[sqlx::test]
+async fn slow_verifications_do_not_exhaust_the_connection_pool(pool: PgPool) {
+    let (server, admin) = start_with_workspace(pool).await;
+    let table_lock = server.execute_uncommitted_sql("lock table audit_entries").await;
+    let verifications = join_all((0..10).map(async |_| admin.get("/audit/verify").await.status));
+    let health_check = async {
+        server.wait_for_blocked_queries(2).await;
+        let status = admin.get("/health").await.status;
+        table_lock.rollback().await.unwrap();
+        status
+    };
+
+    let (verification_statuses, health_status) = tokio::join!(verifications, health_check);
+
+    assert_eq!(health_status, 200);
+    assert_eq!(verification_statuses, [200; 10]);
 }

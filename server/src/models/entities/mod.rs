@@ -1,4 +1,4 @@
-//! One typed model per entity type. Records are stored as JSON and validated through these.
+//! The typed model of each entity type. Records are stored as JSON and validated through these.
 
 pub mod contacts;
 mod definition;
@@ -92,8 +92,8 @@ fn build_definition(entity_type: EntityType) -> EntityDefinition {
         EntityType::InvoiceLayout => EntityDefinition::new::<media::InvoiceLayout>(),
         EntityType::PaymentTerm => EntityDefinition::new::<pricing::PaymentTerm>(),
         EntityType::Raise => EntityDefinition::new::<pricing::Raise>(),
-        EntityType::RelatedInvoice => EntityDefinition::new::<related::RelatedInvoice>(),
-        EntityType::RelatedQuote => EntityDefinition::new::<related::RelatedQuote>(),
+        EntityType::RelatedInvoice => EntityDefinition::new::<related::RelatedRecord>(),
+        EntityType::RelatedQuote => EntityDefinition::new::<related::RelatedRecord>(),
         EntityType::Resource => EntityDefinition::new::<planning::Resource>(),
         EntityType::Settings => EntityDefinition::new::<settings::Settings>(),
         EntityType::TaxCode => EntityDefinition::new::<pricing::TaxCode>(),

@@ -13,7 +13,7 @@ use crate::models::validation::validate_calendar_date;
 
 #[derive(Debug, Deserialize, Validate, JsonSchema)]
 #[serde(rename_all = "camelCase")]
-pub struct RelatedQuote {
+pub struct RelatedRecord {
     #[validate(regex(path = *UUID))]
     pub customer_id: String,
     #[validate(length(min = 1, max = MAX_LINE_LENGTH), regex(path = *NOT_BLANK))]
@@ -31,32 +31,7 @@ pub struct RelatedQuote {
     pub currency_code: Option<String>,
 }
 
-impl Entity for RelatedQuote {
-    const REFERENCES: &[(&str, EntityType)] = &[("customerId", EntityType::Customer)];
-    const LABEL_FIELDS: &[&str] = &["number"];
-}
-
-#[derive(Debug, Deserialize, Validate, JsonSchema)]
-#[serde(rename_all = "camelCase")]
-pub struct RelatedInvoice {
-    #[validate(regex(path = *UUID))]
-    pub customer_id: String,
-    #[validate(length(min = 1, max = MAX_LINE_LENGTH), regex(path = *NOT_BLANK))]
-    pub number: String,
-    #[validate(regex(path = *DATE), custom(function = validate_calendar_date))]
-    #[schemars(extend("format" = "date"))]
-    pub date: String,
-    /// In minor units of `currencyCode`; negative for a credit.
-    #[validate(range(min = MIN_INTEGER, max = MAX_INTEGER))]
-    pub total_minor: i64,
-    #[validate(length(min = 1, max = MAX_LINE_LENGTH), regex(path = *NOT_BLANK))]
-    pub status: String,
-    /// Null means the workspace's currency.
-    #[validate(regex(path = *CURRENCY_CODE))]
-    pub currency_code: Option<String>,
-}
-
-impl Entity for RelatedInvoice {
+impl Entity for RelatedRecord {
     const REFERENCES: &[(&str, EntityType)] = &[("customerId", EntityType::Customer)];
     const LABEL_FIELDS: &[&str] = &["number"];
 }

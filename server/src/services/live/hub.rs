@@ -10,7 +10,7 @@ use uuid::Uuid;
 
 const CHANNEL: &str = "registra_events";
 const RECONNECT_DELAY: Duration = Duration::from_secs(1);
-/// A connection that falls further behind than this checks its access again.
+/// A connection that lags by more events than this authenticates again.
 const RECHECK_QUEUE_CAPACITY: usize = 256;
 
 /// The payloads that the triggers in `0004_notifications.sql` send.

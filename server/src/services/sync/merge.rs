@@ -138,7 +138,10 @@ fn validate_values(
         submitted_fields.extend(change.new_values.clone());
         (definition.check_types)(&submitted_fields)?;
     }
-    (definition.validate_fields)(&merged.fields)
+    (definition.validate_fields)(&merged.fields)?;
+    // Old and superseded values bypass the model's limits, and every device stores the entry.
+    definition.check_text_lengths(&change.old_values)?;
+    definition.check_text_lengths(&change.new_values)
 }
 
 /// Labels the record, and each record that the entry's values or conflicts refer to.

@@ -7,6 +7,7 @@ use crate::db;
 use crate::error::{ApiError, ApiResult};
 use crate::models::caller::Caller;
 use crate::models::error::{ErrorCode, ErrorDetail};
+use crate::models::record::PulledRecord;
 use crate::models::sync::PullResponse;
 
 /// Records and audit entries together.
@@ -40,6 +41,7 @@ pub async fn pull_page(
     .await?;
     let has_more_records = records.len() as i64 > PAGE_SIZE;
     records.truncate(PAGE_SIZE as usize);
+    records.iter_mut().for_each(PulledRecord::add_missing_fields);
     let record_position = match records.last() {
         Some(last_record) if has_more_records => last_record.sequence,
         _ => head.sequence,

@@ -17,7 +17,10 @@ pub struct WorkingSet {
 
 impl WorkingSet {
     pub fn add_stored_records(&mut self, records: Vec<Record>) {
-        self.records.extend(records.into_iter().map(|record| (record.key, record)));
+        for mut record in records {
+            record.key.entity_type.definition().add_missing_fields(&mut record.fields);
+            self.records.insert(record.key, record);
+        }
     }
 
     pub fn add_code_holder(&mut self, holder: RecordKey, normalized_code: String) {

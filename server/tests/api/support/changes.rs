@@ -2,7 +2,7 @@ use serde_json::{Value, json};
 
 use super::generate_id;
 
-/// The default `at` of a change. All three lie in the past, so that none is clamped.
+/// The default `at` of a change. All three are in the past, so that none is clamped.
 pub const JANUARY: &str = "2024-01-15T10:00:00.000Z";
 pub const FEBRUARY: &str = "2024-02-15T10:00:00.000Z";
 pub const MARCH: &str = "2024-03-15T10:00:00.000Z";
