@@ -2,6 +2,7 @@ import { createAuditEntryReader, getAuthorId, iterateAuditPages } from '../stora
 import { loadRecords } from '../sync/loadRecords';
 import { listOutboxItems } from '../sync/outbox';
 import { splitIntoBatches } from '../utils/batches';
+import { hasConflicts } from '../utils/conflicts';
 import { addStoredUnitValues, addUnsyncedUnitValues } from './audit/unitValues';
 import { getRecord, getRecordOutboxItems } from './queryRecords';
 
@@ -60,7 +61,7 @@ function matchesEntry(filter, entry) {
     (!filter.entityType || entry.entityType === filter.entityType) &&
     (!filter.userId || getAuthorId(entry) === filter.userId) &&
     (!filter.isFlagged || entry.flagged) &&
-    (!filter.hasConflicts || Object.keys(entry.conflicts).length > 0) &&
+    (!filter.hasConflicts || hasConflicts(entry)) &&
     (isInRange(entry.at) || isInRange(entry.receivedAt)) &&
     (!filter.predicate || filter.predicate(entry))
   );

@@ -1,3 +1,4 @@
+import { getMembership } from '../stores/syncStore';
 import { saveRecord } from './saveRecord';
 import { hasStoredAmounts } from './storedAmounts';
 
@@ -27,7 +28,7 @@ export class CurrencyInUseError extends Error {
  * @throws {AdminRequiredError}
  */
 export function assertAdmin(client) {
-  const { role } = client.syncStore.getState().checkpoint.membership;
+  const { role } = getMembership(client);
   if (role !== 'admin') throw new AdminRequiredError(role);
 }
 

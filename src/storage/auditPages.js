@@ -1,3 +1,5 @@
+import { hasConflicts } from '../utils/conflicts';
+
 const PAGE_SIZE = 50;
 const SUMMARY_BATCH_SIZE = 40;
 
@@ -37,7 +39,7 @@ function summarizePage(entries) {
     entityTypes: [...new Set(entries.map((entry) => entry.entityType))],
     userIds: [...new Set(entries.map(getAuthorId))],
     hasFlagged: entries.some((entry) => entry.flagged),
-    hasConflicts: entries.some((entry) => Object.keys(entry.conflicts).length > 0),
+    hasConflicts: entries.some(hasConflicts),
   };
 }
 

@@ -58,3 +58,19 @@ export function createSyncStore(membership) {
     notices: [],
   }));
 }
+
+/**
+ * @param {{ syncStore: import('zustand/vanilla').StoreApi<SyncState> }} client
+ * @returns {Membership} As of the last pull.
+ */
+export function getMembership({ syncStore }) {
+  return syncStore.getState().checkpoint.membership;
+}
+
+/**
+ * @param {SyncState} state
+ * @returns {boolean} Whether this device has every audit entry that the server has reported.
+ */
+export function selectIsHistoryComplete({ checkpoint }) {
+  return checkpoint.auditSequence >= checkpoint.latestSequence;
+}

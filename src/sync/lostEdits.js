@@ -1,12 +1,12 @@
 import { createAuditEntryReader } from '../storage/auditPages';
+import { isSuperseded } from '../utils/conflicts';
 
 /** Returns the entry that wrote the value which `entry` found in `fieldName`. */
 async function findPreviousWrite(readEntry, entry, fieldName) {
   let sequence = entry.previousSequence;
   while (sequence) {
     const previous = await readEntry(sequence);
-    const isSuperseded = previous.conflicts[fieldName]?.outcome === 'superseded';
-    if (fieldName in previous.newValues && !isSuperseded) return previous;
+    if (fieldName in previous.newValues && !isSuperseded(previous, fieldName)) return previous;
     sequence = previous.previousSequence;
   }
   return undefined;

@@ -1,5 +1,6 @@
 import { getEntityDefinition, getRecordLabel } from '../entities';
 import { applyOutboxItems } from '../stores/recordRow';
+import { getMembership } from '../stores/syncStore';
 
 export const SOURCE_APP = 'registra';
 
@@ -85,7 +86,7 @@ export function appendChange(transaction, patch) {
     error: null,
     isFix: items.some(isFailed),
     userId: client.session.user.id,
-    userName: client.syncStore.getState().checkpoint.membership.displayName,
+    userName: getMembership(client).displayName,
     recordLabels: createRecordLabels(transaction, patch),
   };
   transaction.setOutboxItems(patch.entityType, patch.entityId, [...items.filter(isPending), item]);

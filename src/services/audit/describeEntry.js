@@ -1,19 +1,14 @@
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
 import { SOURCE_APP } from '../../sync/outbox';
+import { hasConflicts, isSuperseded } from '../../utils/conflicts';
 import {
   describeValue,
   getAuditedFieldLabel,
   getAuditedTypeName,
   sortFieldNames,
 } from './describeValue';
-import {
-  getAppliedValues,
-  getEntryEvent,
-  getEntryStatus,
-  getOldValues,
-  isSuperseded,
-} from './entryValues';
+import { getAppliedValues, getEntryEvent, getEntryStatus, getOldValues } from './entryValues';
 
 /** A delay is told in the first unit whose minimum it reaches. A shorter one is not mentioned. */
 const DELAY_UNITS = [
@@ -148,7 +143,7 @@ export function describeEntry(entry, context) {
     appName: entry.sourceApp === SOURCE_APP ? t('common.appName') : entry.sourceApp,
     status: getEntryStatus(entry),
     flagText: entry.flagged ? t('audit.flagged', { app: entry.sourceApp }) : null,
-    hasConflicts: Object.keys(entry.conflicts).length > 0,
+    hasConflicts: hasConflicts(entry),
     delayText: describeDelay(entry, t),
   };
 }

@@ -1,14 +1,7 @@
+import { isSuperseded } from '../../utils/conflicts';
+
 /** @typedef {import('../auditEntries').TrailEntry} TrailEntry */
 /** @typedef {import('../recordValues').Values} Values */
-
-/**
- * @param {TrailEntry} entry
- * @param {string} fieldName
- * @returns {boolean} Whether the field's new value lost to a later edit.
- */
-export function isSuperseded(entry, fieldName) {
-  return entry.conflicts[fieldName]?.outcome === 'superseded';
-}
 
 /**
  * @param {TrailEntry} entry

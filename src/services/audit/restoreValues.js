@@ -1,10 +1,12 @@
 import { getEntityDefinition, getFieldDefinition, getRecordLabel } from '../../entities';
+import { getMembership } from '../../stores/syncStore';
+import { isSuperseded } from '../../utils/conflicts';
 import { getRecord } from '../queryRecords';
 import { diffValues, getFilledValues } from '../recordValues';
 import { validateRecord } from '../saveRecord';
 import { findBlockingRecord } from './blockingRecords';
 import { describeFields } from './describeEntry';
-import { getEntryStatus, getOldValues, isSuperseded } from './entryValues';
+import { getEntryStatus, getOldValues } from './entryValues';
 
 /** @typedef {import('../workspaceClient').WorkspaceClient} WorkspaceClient */
 /** @typedef {import('../auditEntries').TrailEntry} TrailEntry */
@@ -25,7 +27,7 @@ const UNRESTORABLE_FIELD_NAMES = [
 ];
 
 function canWrite(client, entityType) {
-  const { role } = client.syncStore.getState().checkpoint.membership;
+  const { role } = getMembership(client);
   return entityType === 'settings' ? role === 'admin' : !RELATED_ENTITY_TYPES.includes(entityType);
 }
 

@@ -1,6 +1,7 @@
 import { renderTableDocument } from '../../templates/tableTemplate';
 import { toCalendarDate } from '../../utils/dates';
 import { createAuditFilter, describePeriodDates, describeSelection } from '../audit/auditSelection';
+import { waitForHistory } from '../audit/waitForHistory';
 import { iterateAuditEntries } from '../auditEntries';
 import { createPdfDocument } from '../files/createPdfDocument';
 import { createAuditColumns, createAuditRow } from './auditRows';
@@ -16,29 +17,6 @@ class TooManyEntriesError extends Error {
   name = 'TooManyEntriesError';
   code = 'too_many_entries';
   params = { maximum: MAX_EXPORT_ENTRY_COUNT };
-}
-
-/**
- * @param {import('../../stores/syncStore').SyncState} state
- * @returns {boolean} Whether this device has every entry that the server has reported.
- */
-export function isHistoryComplete({ checkpoint }) {
-  return checkpoint.auditSequence >= checkpoint.latestSequence;
-}
-
-/**
- * @param {import('../workspaceClient').WorkspaceClient} client
- * @param {AbortSignal} signal
- * @returns {Promise<void>} Resolves once the history is complete, or when `signal` aborts.
- */
-export async function waitForHistory({ syncStore }, signal) {
-  if (isHistoryComplete(syncStore.getState())) return;
-  let unsubscribe;
-  await new Promise((resolve) => {
-    signal.addEventListener('abort', resolve);
-    unsubscribe = syncStore.subscribe((state) => isHistoryComplete(state) && resolve());
-  });
-  unsubscribe();
 }
 
 async function collectEntries(client, filter, signal) {

@@ -1,11 +1,8 @@
+import { getMembership } from '../../stores/syncStore';
 import { getSettings } from '../queryRecords';
 
 /** @typedef {import('../../entities/types').FormatContext & { language: string }} PrintContext */
 /** @typedef {import('../workspaceClient').WorkspaceClient} WorkspaceClient */
-
-function getMembership(client) {
-  return client.syncStore.getState().checkpoint.membership;
-}
 
 /**
  * @param {WorkspaceClient} client

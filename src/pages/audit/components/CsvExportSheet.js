@@ -4,8 +4,8 @@ import { useCsvExport } from '../../../hooks/useCsvExport';
 import { useToday } from '../../../hooks/useToday';
 import { useWorkspaceClient } from '../../../hooks/useWorkspaceClient';
 import { createAuditFilter } from '../../../services/audit/auditSelection';
+import { waitForHistory } from '../../../services/audit/waitForHistory';
 import { createAuditRows } from '../../../services/export/auditRows';
-import { waitForHistory } from '../../../services/reports/auditReport';
 import { ExportSheet } from './ExportSheet';
 
 /** @param {{ visible: boolean, selection: import('../hooks/useAuditSelection').AuditSelection, onDismiss: () => void }} props */

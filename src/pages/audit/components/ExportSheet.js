@@ -11,7 +11,8 @@ import { IconCircle } from '../../../components/IconCircle';
 import { useFormatContext } from '../../../hooks/useFormatContext';
 import { useSyncState } from '../../../hooks/useSync';
 import { useToday } from '../../../hooks/useToday';
-import { describeExportScope, isHistoryComplete } from '../../../services/reports/auditReport';
+import { describeExportScope } from '../../../services/reports/auditReport';
+import { selectIsHistoryComplete } from '../../../stores/syncStore';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
 import { spacing } from '../../../styles/tokens';
 
@@ -30,7 +31,7 @@ export function ExportSheet({ selection, exportJob, icon, button, onDismiss, ...
   const styles = useStyles();
   const facts = describeExportScope(selection, useToday(), useFormatContext());
   const { isExporting, errorMessage, startExport, cancelExport } = exportJob;
-  const progressLabel = useSyncState(isHistoryComplete)
+  const progressLabel = useSyncState(selectIsHistoryComplete)
     ? button.busyLabel
     : t('reports.audit.waiting');
 

@@ -4,9 +4,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
 import { LoadingState } from '../../../components/LoadingState';
 import { useSyncState } from '../../../hooks/useSync';
-
-const selectIsDownloading = ({ checkpoint }) =>
-  checkpoint.auditSequence < checkpoint.latestSequence;
+import { selectIsHistoryComplete } from '../../../stores/syncStore';
 
 /**
  * Says why the trail shows no entries. It is never truly empty: creating a workspace writes some.
@@ -16,7 +14,7 @@ const selectIsDownloading = ({ checkpoint }) =>
  */
 export function TrailPlaceholder({ trail: { status, feed }, onClear }) {
   const { t } = useTranslation();
-  const isDownloading = useSyncState(selectIsDownloading);
+  const isDownloading = !useSyncState(selectIsHistoryComplete);
   if (status === 'failed') {
     return <ErrorState message={t('audit.readFailed')} onRetry={() => feed.refresh()} />;
   }
