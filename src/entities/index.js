@@ -1,11 +1,10 @@
 import { activity } from './definitions/activity';
 import { breakTime } from './definitions/breakTime';
+import { customerCategory, employeeCategory } from './definitions/categories';
 import { color } from './definitions/color';
 import { customer } from './definitions/customer';
-import { customerCategory } from './definitions/customerCategory';
 import { document } from './definitions/document';
 import { employee } from './definitions/employee';
-import { employeeCategory } from './definitions/employeeCategory';
 import { holiday } from './definitions/holiday';
 import { image } from './definitions/image';
 import { invoiceLayout } from './definitions/invoiceLayout';
@@ -90,4 +89,12 @@ export function getFieldKind(field, record) {
  */
 export function getRecordLabel(record) {
   return getEntityDefinition(record.entityType)?.getLabel(record) ?? '';
+}
+
+/**
+ * @param {import('./types').EntityRecord} record
+ * @returns {boolean} False for a deleted record, whatever its `active` field holds.
+ */
+export function isActiveRecord(record) {
+  return record.active && !record.deleted;
 }

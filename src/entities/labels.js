@@ -1,3 +1,5 @@
+import { getEntityDefinition, getRecordLabel } from './index';
+
 // A newer server may send entity types, fields and enum values that have no translation. Each
 // function then returns the raw name.
 
@@ -56,4 +58,45 @@ export function getUsedByText(references, t) {
   return t(isSingleType ? `entities.${entityType}.usedBy` : 'records.inUse.usedBy', {
     count: references.length,
   });
+}
+
+/**
+ * @param {string} entityType
+ * @param {import('./types').EntityRecord | undefined} record
+ * @param {Translate} t
+ * @returns {string} The record's label, or else the name of its type.
+ */
+export function getRecordTitle(entityType, record, t) {
+  return (record && getRecordLabel(record)) || getEntityName(entityType, t);
+}
+
+/**
+ * @param {import('./types').EntityRecord} record
+ * @returns {{ name: string, hex?: string, code?: string }} A value of an audit entry's `recordLabels`.
+ */
+export function createAuditLabel(record) {
+  const label = { name: getRecordLabel(record) };
+  if (record.hex) label.hex = record.hex;
+  if (record.code) label.code = record.code;
+  return label;
+}
+
+/**
+ * Labels every record that a reference field of `valueSets` points to.
+ * @param {string} entityType
+ * @param {import('./types').RecordValues[]} valueSets
+ * @param {(entityType: string, id: string) => import('./types').EntityRecord | undefined} findRecord
+ * @returns {Record<string, ReturnType<typeof createAuditLabel>>} By id.
+ */
+export function createReferenceLabels(entityType, valueSets, findRecord) {
+  const labels = {};
+  for (const field of getEntityDefinition(entityType).fields) {
+    if (field.kind !== 'reference') continue;
+    for (const values of valueSets) {
+      const id = values[field.name];
+      const target = id && findRecord(field.target, id);
+      if (target) labels[id] = createAuditLabel(target);
+    }
+  }
+  return labels;
 }

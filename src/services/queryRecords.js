@@ -1,3 +1,4 @@
+import { isActiveRecord } from '../entities';
 import { getTable } from '../stores/recordsStore';
 import { createSearchMatcher } from '../utils/text';
 
@@ -7,7 +8,7 @@ import { createSearchMatcher } from '../utils/text';
 
 const STATUS_PREDICATES = {
   all: (record) => !record.deleted,
-  active: (record) => !record.deleted && record.active,
+  active: isActiveRecord,
   inactive: (record) => !record.deleted && !record.active,
   deleted: (record) => record.deleted,
 };

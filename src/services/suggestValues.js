@@ -1,4 +1,4 @@
-import { getEntityDefinition } from '../entities';
+import { getEntityDefinition, isActiveRecord } from '../entities';
 import { getNextCode } from '../utils/codes';
 import { sortByValue } from '../utils/sorting';
 import { getRecord, getSettings, listRecords } from './queryRecords';
@@ -6,7 +6,18 @@ import { getRecord, getSettings, listRecords } from './queryRecords';
 /** @typedef {import('./workspaceClient').WorkspaceClient} WorkspaceClient */
 
 /**
- * Returns the next free code. Deleted records count, so that they can still be restored.
+ * @param {WorkspaceClient} client
+ * @param {string} entityType
+ * @returns {string[]} Includes the codes of deleted records, so that those can still be restored.
+ */
+export function listUsedCodes(client, entityType) {
+  return listRecords(client, entityType)
+    .concat(listRecords(client, entityType, { status: 'deleted' }))
+    .map((record) => record.code);
+}
+
+/**
+ * Returns the next free code.
  * @param {WorkspaceClient} client
  * @param {string} entityType
  * @returns {string | null} Null for a type whose codes are not numbered.
@@ -14,10 +25,7 @@ import { getRecord, getSettings, listRecords } from './queryRecords';
 export function suggestCode(client, entityType) {
   const { firstCode } = getEntityDefinition(entityType);
   if (!firstCode) return null;
-  const records = listRecords(client, entityType).concat(
-    listRecords(client, entityType, { status: 'deleted' }),
-  );
-  return getNextCode(records.map((record) => record.code)) ?? firstCode;
+  return getNextCode(listUsedCodes(client, entityType)) ?? firstCode;
 }
 
 /**
@@ -30,7 +38,7 @@ export function getDefaultValue(client, { defaultSetting, defaultValue = null, t
   const value = getSettings(client)?.[defaultSetting] ?? defaultValue;
   if (!target) return value;
   const record = getRecord(client, target, value);
-  return record?.active && !record.deleted ? value : null;
+  return record && isActiveRecord(record) ? value : null;
 }
 
 /**

@@ -1,4 +1,5 @@
 import { getEntityDefinition, getRecordLabel } from '../entities';
+import { getEmptyValue } from '../entities/normalizeValues';
 import { createSearchText, createSortKey } from '../utils/text';
 
 /**
@@ -48,7 +49,7 @@ export const EMPTY_ROW = Object.freeze({
 export function createBlankValues(entityType) {
   const values = { active: true, deleted: false };
   for (const field of getEntityDefinition(entityType).fields) {
-    values[field.name] = field.kind === 'switch' ? false : null;
+    values[field.name] = getEmptyValue(field.kind);
   }
   return values;
 }

@@ -1,4 +1,4 @@
-import { getEntityDefinition, getRecordLabel } from '../entities';
+import { createAuditLabel, createReferenceLabels } from '../entities/labels';
 import { applyOutboxItems } from '../stores/recordRow';
 import { getMembership } from '../stores/syncStore';
 
@@ -45,24 +45,13 @@ function createTimestamp(client, recordItems) {
   return new Date(time).toISOString();
 }
 
-function createRecordLabel(record) {
-  const label = { name: getRecordLabel(record) };
-  if (record.hex) label.hex = record.hex;
-  if (record.code) label.code = record.code;
-  return label;
-}
-
 function createRecordLabels(transaction, { entityType, entityId, oldValues, newValues }) {
   const base = getBaseRecord(transaction.getRow(entityType, entityId));
-  const labels = { [entityId]: createRecordLabel({ entityType, ...base, ...newValues }) };
-  for (const field of getEntityDefinition(entityType).fields) {
-    if (field.kind !== 'reference') continue;
-    for (const id of [oldValues[field.name], newValues[field.name]]) {
-      const target = id && transaction.getRow(field.target, id).record;
-      if (target) labels[id] = createRecordLabel(target);
-    }
-  }
-  return labels;
+  const findRecord = (targetType, id) => transaction.getRow(targetType, id).record;
+  return {
+    [entityId]: createAuditLabel({ entityType, ...base, ...newValues }),
+    ...createReferenceLabels(entityType, [oldValues, newValues], findRecord),
+  };
 }
 
 /**

@@ -2,8 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getRecordLabel } from '../../entities';
-import { getEntityName } from '../../entities/labels';
+import { getRecordTitle } from '../../entities/labels';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useRestorePreview } from '../../hooks/useRestorePreview';
 import { useToast } from '../../hooks/useToast';
@@ -16,8 +15,6 @@ import { IconCircle } from '../IconCircle';
 import { Notice } from '../Notice';
 import { FieldChangeTable } from './FieldChangeTable';
 import { RestoreErrorNotice } from './RestoreErrorNotice';
-
-const getRecordName = (record, t) => getRecordLabel(record) || getEntityName(record.entityType, t);
 
 /**
  * Shows what saving `draft` would change, and saves it like any edit.
@@ -41,7 +38,9 @@ export function RestoreSheet({ draft, title, onDismiss, onRestored }) {
     onSuccess(restoredRecord) {
       haptics.notifySuccess();
       showToast({
-        message: t('records.toasts.restored', { name: getRecordName(restoredRecord, t) }),
+        message: t('records.toasts.restored', {
+          name: getRecordTitle(restoredRecord.entityType, restoredRecord, t),
+        }),
       });
       onDismiss();
       onRestored?.();
@@ -57,7 +56,7 @@ export function RestoreSheet({ draft, title, onDismiss, onRestored }) {
       visible={preview !== null}
       onDismiss={closeSheet}
       title={title}
-      subtitle={record && getRecordName(record, t)}
+      subtitle={record && getRecordTitle(record.entityType, record, t)}
       leading={<IconCircle icon="restore" size={48} />}
       helpTopic="audit.restore"
       closeButton={false}

@@ -1,4 +1,4 @@
-import { getEntityDefinition, getRecordLabel } from '../../entities';
+import { getEntityDefinition, getRecordLabel, isActiveRecord } from '../../entities';
 import { Avatar } from '../Avatar';
 import { FileThumbnail } from '../files/FileThumbnail';
 import { IconCircle } from '../IconCircle';
@@ -19,7 +19,7 @@ export function RecordIcon({ record, hex, size }) {
   const circleProps = {
     size,
     tone: 'neutral',
-    tint: record.active && !record.deleted ? (hex ?? tint) : undefined,
+    tint: isActiveRecord(record) ? (hex ?? tint) : undefined,
   };
   return hasInitials && label ? (
     <Avatar name={label} {...circleProps} />

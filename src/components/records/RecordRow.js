@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { getEntityDefinition, getRecordLabel } from '../../entities';
+import { getEntityDefinition, getRecordLabel, isActiveRecord } from '../../entities';
 import { useRecordSummary } from '../../hooks/useRecordSummary';
 import { AppText } from '../AppText';
 import { ColorChip } from '../ColorChip';
@@ -28,7 +28,7 @@ export function RecordRow({ record, ...rowProps }) {
   const { t } = useTranslation();
   const { summary, value, color, hasFailedChange } = useRecordSummary(record);
   const tag = getEntityDefinition(record.entityType).getRowTag?.(record, t);
-  const isMuted = !record.active || record.deleted;
+  const isMuted = !isActiveRecord(record);
 
   return (
     <ListRow

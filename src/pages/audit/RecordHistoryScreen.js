@@ -8,8 +8,7 @@ import { HistoryPlaceholder } from '../../components/audit/HistoryPlaceholder';
 import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
-import { getRecordLabel } from '../../entities';
-import { getEntityName } from '../../entities/labels';
+import { getRecordTitle } from '../../entities/labels';
 import { useRecordHistory } from '../../hooks/useAuditQuery';
 import { useRecord } from '../../hooks/useRecords';
 import { EntryDayList } from './components/EntryDayList';
@@ -28,7 +27,7 @@ export function RecordHistoryScreen({ route }) {
   const [versionEntryId, setVersionEntryId] = useState(null);
   const { entries = NO_ENTRIES, isComplete } = history.data ?? {};
   const subtitleParts = [
-    (record && getRecordLabel(record)) || getEntityName(entityType, t),
+    getRecordTitle(entityType, record, t),
     isComplete && t('audit.entryCount', { count: entries.length }),
   ];
 

@@ -1,4 +1,5 @@
-import { getEntityDefinition, getFieldDefinition, getRecordLabel } from '../../entities';
+import { getEntityDefinition, getFieldDefinition } from '../../entities';
+import { createReferenceLabels } from '../../entities/labels';
 import { getMembership } from '../../stores/syncStore';
 import { isSuperseded } from '../../utils/conflicts';
 import { getRecord } from '../queryRecords';
@@ -87,16 +88,6 @@ function createPreviewPatch(record, restoredRecord) {
   return { action: 'update', ...patch };
 }
 
-function getCurrentLabels(client, entityType, { oldValues, newValues }) {
-  const labels = {};
-  for (const [fieldName, id] of [...Object.entries(oldValues), ...Object.entries(newValues)]) {
-    const target = getFieldDefinition(entityType, fieldName)?.target;
-    const record = target && getRecord(client, target, id);
-    if (record) labels[id] = { name: getRecordLabel(record), hex: record.hex };
-  }
-  return labels;
-}
-
 /**
  * @typedef {object} RestorePreview
  * @property {import('./describeEntry').DescribedField[]} fields From the current value to the draft's.
@@ -118,7 +109,11 @@ export function previewRestore(client, draft, context) {
   if (!record) return null;
   const restoredRecord = { ...record, ...draft.values };
   const patch = createPreviewPatch(record, restoredRecord);
-  const recordLabels = getCurrentLabels(client, entityType, patch);
+  const recordLabels = createReferenceLabels(
+    entityType,
+    [patch.oldValues, patch.newValues],
+    (targetType, id) => getRecord(client, targetType, id),
+  );
   return {
     fields: describeFields(
       { entityType, ...patch, conflicts: {}, recordLabels, unitValues: record },

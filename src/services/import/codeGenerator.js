@@ -2,7 +2,7 @@ import { getEntityDefinition } from '../../entities';
 import { getNextCode } from '../../utils/codes';
 import { normalizeCode } from '../../utils/text';
 import { forEachInSlices } from '../../utils/timeSlices';
-import { listRecords } from '../queryRecords';
+import { listUsedCodes } from '../suggestValues';
 
 function getInitialCode(entityType, usedCodes) {
   const { firstCode } = getEntityDefinition(entityType);
@@ -12,18 +12,14 @@ function getInitialCode(entityType, usedCodes) {
 }
 
 /**
- * Returns a function that generates codes that no record and no row of the file has. Deleted
- * records count, so that they can still be restored.
+ * Returns a function that generates codes that no record and no row of the file has.
  * @param {import('../workspaceClient').WorkspaceClient} client
  * @param {string} entityType
  * @param {string[]} fileCodes
  * @returns {Promise<() => string>}
  */
 export async function createCodeGenerator(client, entityType, fileCodes) {
-  const usedCodes = listRecords(client, entityType)
-    .concat(listRecords(client, entityType, { status: 'deleted' }))
-    .map((record) => record.code)
-    .concat(fileCodes);
+  const usedCodes = listUsedCodes(client, entityType).concat(fileCodes);
   const usedKeys = new Set();
   await forEachInSlices(usedCodes, (usedCode) => usedKeys.add(normalizeCode(usedCode)));
 

@@ -1,5 +1,6 @@
 import { getFieldDefinition, getRecordLabel } from '../../entities';
 import {
+  createReferenceLabels,
   getEntityName,
   getEntityTitle,
   getFieldLabel,
@@ -70,17 +71,9 @@ export function describeProblem(entityType, { code, params, fieldName, column, t
   return { reason, location: t(locationKey, cell) };
 }
 
-function getReferenceLabels(client, { entityType, categoryDrafts }, valueSets) {
-  const labels = {};
-  for (const [fieldName, id] of valueSets.flatMap(Object.entries)) {
-    const target = getFieldDefinition(entityType, fieldName)?.target;
-    if (!target || !id) continue;
-    const record =
-      getRecord(client, target, id) ?? categoryDrafts.find((draft) => draft.id === id)?.values;
-    if (record)
-      labels[id] = { name: getRecordLabel({ entityType: target, ...record }), hex: record.hex };
-  }
-  return labels;
+function findPlannedCategory({ categoryDrafts }, id) {
+  const draft = categoryDrafts.find((candidate) => candidate.id === id);
+  return draft && { entityType: draft.entityType, ...draft.values };
 }
 
 /**
@@ -93,13 +86,15 @@ function getReferenceLabels(client, { entityType, categoryDrafts }, valueSets) {
  */
 export function describeRowFields(client, plan, { record, values }, context) {
   const oldValues = record ?? {};
+  const findRecord = (targetType, id) =>
+    getRecord(client, targetType, id) ?? findPlannedCategory(plan, id);
   const entry = {
     entityType: plan.entityType,
     action: record ? 'update' : 'create',
     oldValues,
     newValues: values,
     conflicts: {},
-    recordLabels: getReferenceLabels(client, plan, [oldValues, values]),
+    recordLabels: createReferenceLabels(plan.entityType, [oldValues, values], findRecord),
   };
   return describeFields(entry, context);
 }

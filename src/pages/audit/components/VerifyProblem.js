@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
-import { getRecordLabel } from '../../../entities';
-import { getEntityName } from '../../../entities/labels';
+import { getRecordTitle } from '../../../entities/labels';
 import { useOpenAuditEntry } from '../../../hooks/useOpenAuditEntry';
 import { useRecordNavigation } from '../../../hooks/useRecordNavigation';
 import { useRecord } from '../../../hooks/useRecords';
@@ -40,7 +39,7 @@ function RecordProblem({ reason, entityType, id }) {
   const { t } = useTranslation();
   const { openHistory } = useRecordNavigation();
   const record = useRecord(entityType, id);
-  const name = (record && getRecordLabel(record)) || getEntityName(entityType, t);
+  const name = getRecordTitle(entityType, record, t);
 
   return (
     <>

@@ -1,6 +1,7 @@
 import { FileThumbnail } from '../../../components/files/FileThumbnail';
 import { UploadStateTag } from '../../../components/files/UploadStateTag';
 import { RecordRow } from '../../../components/records/RecordRow';
+import { isActiveRecord } from '../../../entities';
 import { useUploadState } from '../../../hooks/useUploads';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
 import { spacing } from '../../../styles/tokens';
@@ -16,7 +17,7 @@ export const IMAGE_ROW_DIVIDER_INSET = spacing.lg + THUMBNAIL_SIZE.width + spaci
 export function ImageRow({ record, ...rowProps }) {
   const styles = useStyles();
   const { uploadState } = useUploadState(record);
-  const isMuted = !record.active || record.deleted;
+  const isMuted = !isActiveRecord(record);
 
   return (
     <RecordRow

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/AppText';
 import { RecordRow } from '../../../components/records/RecordRow';
+import { isActiveRecord } from '../../../entities';
 import { useRecord } from '../../../hooks/useRecords';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
 import { spacing } from '../../../styles/tokens';
@@ -19,7 +20,7 @@ export function InvoiceLayoutRow({ record, ...rowProps }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const logo = useRecord('image', record.logoImageId);
-  const isMuted = !record.active || record.deleted;
+  const isMuted = !isActiveRecord(record);
 
   return (
     <RecordRow

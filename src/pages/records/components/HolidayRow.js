@@ -1,5 +1,6 @@
 import { DateBadge } from '../../../components/DateBadge';
 import { RecordRow } from '../../../components/records/RecordRow';
+import { isActiveRecord } from '../../../entities';
 import { holiday } from '../../../entities/definitions/holiday';
 import { useToday } from '../../../hooks/useToday';
 import { getNextOccurrence } from '../../../utils/dates';
@@ -7,7 +8,7 @@ import { getNextOccurrence } from '../../../utils/dates';
 /** A `RecordRow` that leads with the holiday's next date, or with its past date in grey. */
 export function HolidayRow({ record, ...rowProps }) {
   const nextDate = getNextOccurrence(record, useToday());
-  const isUpcoming = nextDate !== null && record.active && !record.deleted;
+  const isUpcoming = nextDate !== null && isActiveRecord(record);
 
   return (
     <RecordRow
