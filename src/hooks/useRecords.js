@@ -9,7 +9,7 @@ import {
 } from '../services/queryRecords';
 import { useWorkspaceClient } from './useWorkspaceClient';
 
-/** @typedef {import('../stores/recordRow').EntityRecord} EntityRecord */
+/** @typedef {import('../entities/types').EntityRecord} EntityRecord */
 
 const subscribeToNothing = () => () => {};
 

@@ -21,7 +21,7 @@ export function useUnfinishedUploads() {
 }
 
 /**
- * @param {import('../stores/recordRow').EntityRecord} record A document or an image.
+ * @param {import('../entities/types').EntityRecord} record A document or an image.
  * @returns {{ uploadState: Upload['status'], upload?: Upload }} `upload` is set on the device that added the file.
  */
 export function useUploadState(record) {

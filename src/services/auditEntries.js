@@ -16,7 +16,7 @@ export const AUDIT_PAGE_SIZE = 50;
  *
  * @typedef {import('../storage/auditPages').AuditEntry & {
  *   outboxItem?: import('../stores/recordRow').OutboxItem,
- *   unitValues?: import('./recordValues').Values,
+ *   unitValues?: import('../entities/types').RecordValues,
  * }} TrailEntry
  */
 

@@ -6,7 +6,7 @@ import { findReferences } from './references';
 import { saveRecord } from './saveRecord';
 
 /** @typedef {import('./workspaceClient').WorkspaceClient} WorkspaceClient */
-/** @typedef {import('../stores/recordRow').EntityRecord} EntityRecord */
+/** @typedef {import('../entities/types').EntityRecord} EntityRecord */
 
 export class RecordInUseError extends Error {
   /** @param {ReturnType<typeof findReferences>} references */

@@ -3,7 +3,7 @@ import { getTable } from '../stores/recordsStore';
 import { createSearchMatcher } from '../utils/text';
 
 /** @typedef {import('./workspaceClient').WorkspaceClient} WorkspaceClient */
-/** @typedef {import('../stores/recordRow').EntityRecord} EntityRecord */
+/** @typedef {import('../entities/types').EntityRecord} EntityRecord */
 /** @typedef {{ query?: string, status?: 'all' | 'active' | 'inactive' | 'deleted' }} ListOptions */
 
 const STATUS_PREDICATES = {

@@ -1,6 +1,6 @@
 import { getEntityDefinition } from '../entities';
 
-/** @typedef {Record<string, string | number | boolean | null>} Values */
+/** @typedef {import('../entities/types').RecordValues} RecordValues */
 
 function listFieldNames(entityType) {
   return [...getEntityDefinition(entityType).fields.map((field) => field.name), 'active'];
@@ -10,8 +10,8 @@ function listFieldNames(entityType) {
  * Returns the editable fields of `record` that have a value.
  *
  * @param {string} entityType
- * @param {Values} record
- * @returns {Values}
+ * @param {RecordValues} record
+ * @returns {RecordValues}
  */
 export function getFilledValues(entityType, record) {
   const values = {};
@@ -25,9 +25,9 @@ export function getFilledValues(entityType, record) {
  * Returns the editable fields, `deleted` included, in which two versions of a record differ.
  *
  * @param {string} entityType
- * @param {Values} oldRecord
- * @param {Values} newRecord
- * @returns {{ oldValues: Values, newValues: Values }}
+ * @param {RecordValues} oldRecord
+ * @param {RecordValues} newRecord
+ * @returns {{ oldValues: RecordValues, newValues: RecordValues }}
  */
 export function diffValues(entityType, oldRecord, newRecord) {
   const oldValues = {};

@@ -20,7 +20,7 @@ function forEachReference(client, targetType, callback) {
  *
  * @param {WorkspaceClient} client
  * @param {{ entityType: string, id: string }} target
- * @returns {{ record: import('../stores/recordRow').EntityRecord, fieldName: string }[]}
+ * @returns {{ record: import('../entities/types').EntityRecord, fieldName: string }[]}
  */
 export function findReferences(client, target) {
   const references = [];

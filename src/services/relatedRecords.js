@@ -8,7 +8,7 @@ const SHOWN_STATUSES = { relatedQuote: 'approved', relatedInvoice: 'sent' };
 /**
  * @typedef {object} RelatedGroup
  * @property {'relatedQuote' | 'relatedInvoice'} entityType
- * @property {import('../stores/recordRow').EntityRecord[]} records Newest first.
+ * @property {import('../entities/types').EntityRecord[]} records Newest first.
  * @property {{ currencyCode: string, totalMinor: number }[]} totals One for each currency.
  */
 

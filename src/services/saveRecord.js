@@ -11,14 +11,14 @@ import { diffValues, getFilledValues } from './recordValues';
 export const MAX_SAVE_BATCH_SIZE = 400;
 
 /** @typedef {import('./workspaceClient').WorkspaceClient} WorkspaceClient */
-/** @typedef {import('../stores/recordRow').EntityRecord} EntityRecord */
-/** @typedef {Record<string, { code: string, params?: object }>} FieldErrors */
+/** @typedef {import('../entities/types').EntityRecord} EntityRecord */
+/** @typedef {import('../entities/types').FieldErrors} FieldErrors */
 
 /**
  * @typedef {object} Draft
  * @property {string} entityType
  * @property {string} [id] Omitted for a new record.
- * @property {import('./recordValues').Values} values Only the fields that the user changed.
+ * @property {import('../entities/types').RecordValues} values Only the fields that the user changed.
  */
 
 export class ValidationError extends Error {

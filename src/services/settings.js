@@ -34,7 +34,7 @@ export function assertAdmin(client) {
 
 /**
  * @param {WorkspaceClient} client
- * @param {import('./recordValues').Values} values
+ * @param {import('../entities/types').RecordValues} values
  * @returns {import('./saveRecord').Draft}
  * @throws {AdminRequiredError}
  */
@@ -45,8 +45,8 @@ export function createSettingsDraft(client, values) {
 
 /**
  * @param {WorkspaceClient} client
- * @param {import('./recordValues').Values} values Only the settings to change.
- * @returns {Promise<import('../stores/recordRow').EntityRecord>} Rejects like `saveRecord`, or with
+ * @param {import('../entities/types').RecordValues} values Only the settings to change.
+ * @returns {Promise<import('../entities/types').EntityRecord>} Rejects like `saveRecord`, or with
  *   an `AdminRequiredError` or a `CurrencyInUseError`.
  */
 export async function saveSettings(client, values) {

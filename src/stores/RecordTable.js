@@ -16,7 +16,7 @@ function compareRows(a, b) {
 /**
  * Returns the normalized code that `record` occupies, or `null`.
  *
- * @param {import('./recordRow').EntityRecord | undefined} record
+ * @param {import('../entities/types').EntityRecord | undefined} record
  * @returns {string | null}
  */
 export function getOccupiedCode(record) {

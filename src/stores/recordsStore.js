@@ -9,7 +9,7 @@ import { RecordTable } from './RecordTable';
  * @property {Record<string, number>} counts Records that are not deleted, by entity type.
  * @property {number} pendingCount
  * @property {number} failedCount
- * @property {import('./recordRow').EntityRecord | null} settings `null` until the first sync.
+ * @property {import('../entities/types').EntityRecord | null} settings `null` until the first sync.
  */
 
 /**

@@ -31,7 +31,7 @@ export function listOutboxItems(client) {
  * Returns the record without its failed changes: the base that a new change is diffed against.
  *
  * @param {import('../stores/recordRow').RecordRow} row
- * @returns {import('../stores/recordRow').EntityRecord | undefined}
+ * @returns {import('../entities/types').EntityRecord | undefined}
  */
 export function getBaseRecord(row) {
   return applyOutboxItems(row.confirmed, row.items.filter(isPending));

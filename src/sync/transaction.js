@@ -59,7 +59,7 @@ export class Transaction {
     });
   }
 
-  /** @param {import('../stores/recordRow').EntityRecord} record */
+  /** @param {import('../entities/types').EntityRecord} record */
   setConfirmedRecord(record) {
     const { items } = this.getRow(record.entityType, record.id);
     getTable(this.draftTables, record.entityType).setRow(record.id, createRow(record, items));

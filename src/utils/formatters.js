@@ -1,9 +1,8 @@
+import { KILOBYTE, MEGABYTE } from './byteUnits';
 import { formatMoneyInput, getCurrencyDecimals, parseMoney, toMajorUnits } from './money';
 import { formatNumberInput, parseNumber } from './numbers';
 
 const PERCENT_DECIMALS = 4;
-const KILOBYTE = 1024;
-const MEGABYTE = 1024 * KILOBYTE;
 
 const DATE_STYLES = {
   medium: { year: 'numeric', month: 'short', day: 'numeric' },

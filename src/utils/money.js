@@ -1,19 +1,12 @@
+import { data as currencies } from 'currency-codes';
+
 import { parseNumber } from './numbers';
 
 const DEFAULT_DECIMALS = 2;
 
 // ISO 4217 minor units. Intl's fraction digits follow the device's CLDR version, so two devices
 // could read one stored amount differently.
-const CURRENCY_CODES_BY_DECIMALS = {
-  0: 'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX UYI VND VUV XAF XOF XPF',
-  3: 'BHD IQD JOD KWD LYD OMR TND',
-  4: 'CLF UYW',
-};
-const DECIMALS_BY_CURRENCY_CODE = new Map(
-  Object.entries(CURRENCY_CODES_BY_DECIMALS).flatMap(([decimals, currencyCodes]) =>
-    currencyCodes.split(' ').map((currencyCode) => [currencyCode, Number(decimals)]),
-  ),
-);
+const DECIMALS_BY_CURRENCY_CODE = new Map(currencies.map(({ code, digits }) => [code, digits]));
 
 /**
  * @param {string} currencyCode
@@ -40,6 +33,15 @@ export function parseMoney(text, { decimalSeparator, currencyCode }) {
  */
 export function toMajorUnits(minorUnits, currencyCode) {
   return minorUnits / 10 ** getCurrencyDecimals(currencyCode);
+}
+
+/**
+ * @param {number} majorUnits
+ * @param {string} currencyCode
+ * @returns {number} Rounded to an integer.
+ */
+export function toMinorUnits(majorUnits, currencyCode) {
+  return Math.round(majorUnits * 10 ** getCurrencyDecimals(currencyCode));
 }
 
 /**

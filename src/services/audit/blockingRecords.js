@@ -3,7 +3,7 @@ import { getOccupiedCode } from '../../stores/RecordTable';
 import { normalizeCode } from '../../utils/text';
 import { getRecord, listRecords } from '../queryRecords';
 
-/** @typedef {import('../../stores/recordRow').EntityRecord} EntityRecord */
+/** @typedef {import('../../entities/types').EntityRecord} EntityRecord */
 
 /**
  * Finds the other record behind an error: the holder of the code, or the target of the reference.

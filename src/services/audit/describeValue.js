@@ -64,7 +64,7 @@ export function sortFieldNames(entityType, fieldNames) {
 }
 
 /**
- * @param {import('../recordValues').Values & { entityType: string }} record
+ * @param {import('../../entities/types').RecordValues & { entityType: string }} record
  * @param {string} fieldName
  * @param {RecordLabels} recordLabels
  * @param {TextContext} context

@@ -1,11 +1,11 @@
 import { isSuperseded } from '../../utils/conflicts';
 
 /** @typedef {import('../auditEntries').TrailEntry} TrailEntry */
-/** @typedef {import('../recordValues').Values} Values */
+/** @typedef {import('../../entities/types').RecordValues} RecordValues */
 
 /**
  * @param {TrailEntry} entry
- * @returns {Values} What the server held, which after a conflict is not what the author saw.
+ * @returns {RecordValues} What the server held, which after a conflict is not what the author saw.
  */
 export function getOldValues(entry) {
   const values = { ...entry.oldValues };
@@ -17,7 +17,7 @@ export function getOldValues(entry) {
 
 /**
  * @param {TrailEntry} entry
- * @returns {Values} The new values that took effect.
+ * @returns {RecordValues} The new values that took effect.
  */
 export function getAppliedValues(entry) {
   return Object.fromEntries(

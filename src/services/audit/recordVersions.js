@@ -7,7 +7,7 @@ import { getAppliedValues, getEntryStatus } from './entryValues';
 
 /**
  * @typedef {object} RecordVersion
- * @property {import('../recordValues').Values & { entityType: string }} record
+ * @property {import('../../entities/types').RecordValues & { entityType: string }} record
  * @property {TrailEntry['recordLabels']} recordLabels The last name that the history has for each id.
  * @property {string[]} changedFieldNames What the entry changed; empty for a create.
  */

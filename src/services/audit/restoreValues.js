@@ -91,7 +91,7 @@ function createPreviewPatch(record, restoredRecord) {
 /**
  * @typedef {object} RestorePreview
  * @property {import('./describeEntry').DescribedField[]} fields From the current value to the draft's.
- * @property {import('../../stores/recordRow').EntityRecord} record As it is now.
+ * @property {import('../../entities/types').EntityRecord} record As it is now.
  * @property {{ fieldName: string, code: string, params?: object, blockingRecord?: object }[]} errors
  */
 

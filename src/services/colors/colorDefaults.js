@@ -4,7 +4,7 @@
 export const DEFAULT_COLOR_SETTINGS = ['defaultCustomerColorId', 'defaultEmployeeColorId'];
 
 /**
- * @param {import('../../stores/recordRow').EntityRecord | null} settings
+ * @param {import('../../entities/types').EntityRecord | null} settings
  * @param {string} colorId
  * @returns {DefaultColorSetting[]} The settings whose value is `colorId`.
  */

@@ -18,9 +18,9 @@ function getSettingsValues(settings, colorId, defaultChanges) {
  * @param {import('../workspaceClient').WorkspaceClient} client
  * @param {object} draft
  * @param {string} [draft.id] Omitted for a new color.
- * @param {import('../recordValues').Values} draft.values Only the fields that the user changed.
+ * @param {import('../../entities/types').RecordValues} draft.values Only the fields that the user changed.
  * @param {DefaultChanges} [draft.defaultChanges] Only the switches that the user changed.
- * @returns {Promise<import('../../stores/recordRow').EntityRecord>} The color. Rejects like
+ * @returns {Promise<import('../../entities/types').EntityRecord>} The color. Rejects like
  *   `saveRecords`, or with an `AdminRequiredError`.
  */
 export async function saveColor(

@@ -21,7 +21,7 @@ function printWithTimeout(printer, options) {
  *
  * @param {import('../workspaceClient').WorkspaceClient} client
  * @param {{ html: string, paperSize: 'A4' | 'Letter', title: string, kind: 'report' | 'dashboard' }} options The page has no margins.
- * @returns {Promise<import('../../stores/recordRow').EntityRecord>} The document. Rejects with a `FileError` or the storage's error.
+ * @returns {Promise<import('../../entities/types').EntityRecord>} The document. Rejects with a `FileError` or the storage's error.
  */
 export async function createPdfDocument(client, { html, paperSize, title, kind }) {
   const uri = await client.enqueuePrint(() =>

@@ -5,7 +5,7 @@ import { compressImage, PHOTO_MIME_TYPES } from './compressImage';
 import { saveRecordWithFile } from './saveRecordWithFile';
 
 /** @typedef {import('../workspaceClient').WorkspaceClient} WorkspaceClient */
-/** @typedef {import('../../stores/recordRow').EntityRecord} EntityRecord */
+/** @typedef {import('../../entities/types').EntityRecord} EntityRecord */
 
 /**
  * Saves the temporary file at `uri` as a new document. A title that is too long is shortened.

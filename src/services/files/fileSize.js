@@ -1,6 +1,5 @@
+import { MEGABYTE } from '../../utils/byteUnits';
 import { FileError, runFileOperation } from './FileError';
-
-const MEGABYTE = 1024 * 1024;
 
 /** The server's limit. Its early 413 often arrives as a broken connection, so the device checks too. */
 export const MAX_FILE_SIZE_MEGABYTES = 50;

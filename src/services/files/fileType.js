@@ -4,7 +4,7 @@ import { PDF_MIME_TYPE } from '../../utils/fileNames';
 const VIEWABLE_IMAGE_TYPES = ['image/gif', 'image/jpeg', 'image/png', 'image/webp'];
 
 /**
- * @param {import('../../stores/recordRow').EntityRecord} record A document or an image.
+ * @param {import('../../entities/types').EntityRecord} record A document or an image.
  * @returns {'photo' | 'pdf' | 'other'} How the app can show its file.
  */
 export function getFileType({ entityType, mimeType }) {

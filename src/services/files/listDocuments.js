@@ -21,7 +21,7 @@ function getDocumentOrigin({ kind }) {
 /**
  * @param {import('../workspaceClient').WorkspaceClient} client
  * @param {DocumentCriteria} [criteria]
- * @returns {import('../../stores/recordRow').EntityRecord[]} Newest first.
+ * @returns {import('../../entities/types').EntityRecord[]} Newest first.
  */
 export function listDocuments(client, { query = '', origin = 'all', customerId, status } = {}) {
   const matchesQuery = createSearchMatcher(query);

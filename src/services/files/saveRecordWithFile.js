@@ -10,7 +10,7 @@ import { checkFileSize } from './fileSize';
  * @param {import('../workspaceClient').WorkspaceClient} client
  * @param {import('../saveRecord').Draft} draft With an `id`, the record's file is replaced.
  * @param {string} uri
- * @returns {Promise<import('../../stores/recordRow').EntityRecord>} Rejects with a `FileError`, or like `saveRecord`.
+ * @returns {Promise<import('../../entities/types').EntityRecord>} Rejects with a `FileError`, or like `saveRecord`.
  */
 export async function saveRecordWithFile(client, draft, uri) {
   const { adapters, fileStorage, filesStore } = client;

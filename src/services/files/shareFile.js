@@ -21,7 +21,7 @@ export function shareTextFile({ files, sharing }, { text, title, mimeType }) {
  * Opens the share sheet with a document's file, named after its title.
  *
  * @param {import('../workspaceClient').WorkspaceClient} client
- * @param {import('../../stores/recordRow').EntityRecord} document
+ * @param {import('../../entities/types').EntityRecord} document
  * @returns {Promise<void>} Rejects with a `FileError`.
  */
 export function shareDocument(client, document) {

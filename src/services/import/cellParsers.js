@@ -24,7 +24,7 @@ const THREE_DIGITS_PATTERN = /^\d{3}$/;
 /**
  * Converts the text of a cell that is not empty. `record` holds the stored values, overlaid with
  * the row's earlier fields.
- * @typedef {(text: string, record: import('../recordValues').Values) => CellResult} CellParser
+ * @typedef {(text: string, record: import('../../entities/types').RecordValues) => CellResult} CellParser
  */
 
 /**

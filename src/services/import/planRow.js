@@ -11,7 +11,7 @@ import { findShapeProblem } from './rowShape';
  * @property {import('./types').Table} table
  * @property {import('./types').Answers} answers
  * @property {import('./readRow').RowReader} readRow
- * @property {import('../recordValues').Values} defaultValues For fields that a new row leaves out.
+ * @property {import('../../entities/types').RecordValues} defaultValues For fields that a new row leaves out.
  */
 
 const hasKeys = (object) => Object.keys(object).length > 0;

@@ -4,8 +4,8 @@ import { getCellText } from './cellText';
 
 /**
  * Converts a row's cells. A field is left out of `values` when the row says nothing about it.
- * @typedef {(row: import('./types').Row, record?: import('../recordValues').Values) => {
- *   values: import('../recordValues').Values,
+ * @typedef {(row: import('./types').Row, record?: import('../../entities/types').RecordValues) => {
+ *   values: import('../../entities/types').RecordValues,
  *   fieldErrors: import('../../entities/types').FieldErrors,
  * }} RowReader
  */

@@ -56,7 +56,7 @@
  * @property {RowStatus} status
  * @property {Row} row
  * @property {import('../../entities/types').EntityRecord} [record] The existing record it matches.
- * @property {import('../recordValues').Values} values What to save; when rejected, what was readable.
+ * @property {import('../../entities/types').RecordValues} values What to save; when rejected, what was readable.
  * @property {Problem[]} [problems] Set when rejected.
  */
 

@@ -1,11 +1,11 @@
-import { getCurrencyDecimals } from '../../../utils/money';
+import { toMinorUnits } from '../../../utils/money';
 import { getLimit } from './limits';
 
 const PLACEHOLDER_PATTERN = /\{\{(money|percent|number|date|time|limit):([^}]+)\}\}/g;
 
 const FORMAT_BY_KIND = {
   money: (majorUnits, { formatMoney, currencyCode }) =>
-    formatMoney(Math.round(Number(majorUnits) * 10 ** getCurrencyDecimals(currencyCode))),
+    formatMoney(toMinorUnits(Number(majorUnits), currencyCode)),
   percent: (percent, { formatPercent }) => formatPercent(Number(percent)),
   number: (value, { formatNumber }) => formatNumber(Number(value)),
   date: (calendarDate, { formatDate }) => formatDate(calendarDate),

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useToday } from '../../../hooks/useToday';
 import { addCalendarDays } from '../../../utils/dates';
-import { getCurrencyDecimals } from '../../../utils/money';
+import { toMinorUnits } from '../../../utils/money';
 
 const DAYS_DUE = 30;
 /** In major units, and chosen so that every tax amount is whole in any currency. */
@@ -28,7 +28,7 @@ export function useSampleInvoice(showTaxBreakdown) {
   const { t } = useTranslation();
   const { currencyCode, formatDate, formatMoney, formatNumber, formatPercent } = useFormatters();
   const today = useToday();
-  const formatAmount = (amount) => formatMoney(amount * 10 ** getCurrencyDecimals(currencyCode));
+  const formatAmount = (amount) => formatMoney(toMinorUnits(amount, currencyCode));
 
   const taxRows = showTaxBreakdown
     ? SAMPLE_LINES.map(({ ratePercent, amount, taxAmount }) => ({
