@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 
 export const AdaptersContext = createContext(null);
 
-/** Returns the platform adapters that the entry point passed to `<App>`. */
+/** @returns {import('../platform/createPhoneAdapters').Adapters} As the entry point passed them to `<App>`. */
 export function useAdapters() {
   return useContext(AdaptersContext);
 }

@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 
-const PAGE_SIZE = 50;
+export const PAGE_SIZE = 50;
 /** Without a threshold, `FlatList` calls `onEndReached` only 2 dp before the end. */
 export const PRELOAD_SCREEN_COUNT = 2;
 

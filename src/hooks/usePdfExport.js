@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getSaveErrorMessage } from '../utils/errorMessage';
 import { useAdapters } from './useAdapters';
+import { useExportTask } from './useExportTask';
 import { useFormatContext } from './useFormatContext';
 import { useToast } from './useToast';
 import { useWorkspaceClient } from './useWorkspaceClient';
@@ -21,7 +22,7 @@ import { useWorkspaceClient } from './useWorkspaceClient';
  * reports the outcome instead.
  *
  * @param {CreatePdf} createPdf
- * @returns {{ isExporting: boolean, errorMessage: string | null, startExport: () => Promise<void>, cancelExport: () => void }}
+ * @returns {import('./useExportTask').ExportTask & { errorMessage: string | null }}
  */
 export function usePdfExport(createPdf) {
   const { t, i18n } = useTranslation();
@@ -30,26 +31,14 @@ export function usePdfExport(createPdf) {
   const formatContext = useFormatContext();
   const navigation = useNavigation();
   const showToast = useToast();
-  const controllerRef = useRef(null);
-  const [isExporting, setIsExporting] = useState(false);
   const [errorMessage, setErrorMessage] = useState(null);
 
-  useEffect(() => () => controllerRef.current?.abort(), []);
-
-  const setController = (controller) => {
-    controllerRef.current = controller;
-    setIsExporting(controller !== null);
-  };
-
-  const startExport = async () => {
-    if (controllerRef.current) return;
-    const controller = new AbortController();
-    const isUserWaiting = () => !controller.signal.aborted && navigation.isFocused();
-    setController(controller);
+  const exportTask = useExportTask(async (signal) => {
+    const isUserWaiting = () => !signal.aborted && navigation.isFocused();
     setErrorMessage(null);
     try {
       const context = { ...formatContext, language: i18n.language };
-      const pdf = await createPdf(client, context, controller.signal);
+      const pdf = await createPdf(client, context, signal);
       if (pdf && isUserWaiting()) {
         haptics.notifySuccess();
         navigation.navigate('DocumentViewer', { id: pdf.id });
@@ -61,16 +50,13 @@ export function usePdfExport(createPdf) {
       haptics.notifyError();
       if (isUserWaiting()) setErrorMessage(message);
       else showToast({ message });
-    } finally {
-      if (!controller.signal.aborted) setController(null);
     }
-  };
+  });
 
   const cancelExport = () => {
-    controllerRef.current?.abort();
-    setController(null);
+    exportTask.cancelExport();
     setErrorMessage(null);
   };
 
-  return { isExporting, errorMessage, startExport, cancelExport };
+  return { ...exportTask, errorMessage, cancelExport };
 }

@@ -9,12 +9,11 @@ import { normalizeValues } from '../entities/normalizeValues';
 import { diffValues } from '../services/recordValues';
 import { saveRecord, validateRecord, ValidationError } from '../services/saveRecord';
 import { suggestNewValues } from '../services/suggestValues';
-import { isFailed } from '../sync/outbox';
 import { useAdapters } from './useAdapters';
 import { useDiscardGuard } from './useDiscardGuard';
 import { useFieldNavigation } from './useFieldNavigation';
 import { useFormatters } from './useFormatters';
-import { useRecord, useRecordOutboxItems } from './useRecords';
+import { useFailedItem, useRecord } from './useRecords';
 import { useToast } from './useToast';
 import { useWorkspaceClient } from './useWorkspaceClient';
 
@@ -55,7 +54,7 @@ export function useRecordForm({
   const navigation = useNavigation();
   const showToast = useToast();
   const record = useRecord(entityType, id);
-  const failedItem = useRecordOutboxItems(entityType, id).findLast(isFailed);
+  const failedItem = useFailedItem(entityType, id);
   const fieldNavigation = useFieldNavigation(getEntityDefinition(entityType).fields);
   const [recordId] = useState(() => id ?? newId ?? createUuid());
   const [openedValues] = useState(() =>

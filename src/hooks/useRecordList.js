@@ -1,12 +1,13 @@
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import { getEntityDefinition } from '../entities';
 import { ANY_REFERENCE, findRecords } from '../services/findRecords';
 import { sortByValue } from '../utils/sorting';
+import { useListCriteria } from './useListCriteria';
 import { useAreRecordsLoaded, useRecordCounts, useRecordsQuery } from './useRecords';
 import { useToday } from './useToday';
 
-const INITIAL_FILTERS = { status: 'all', categoryId: ANY_REFERENCE, colorId: ANY_REFERENCE };
+const DEFAULT_FILTERS = { status: 'all', categoryId: ANY_REFERENCE, colorId: ANY_REFERENCE };
 
 /** @typedef {import('../entities/types').EntityRecord} EntityRecord */
 /** @typedef {{ labelKey: string, sortRecords: (recordsByName: EntityRecord[]) => EntityRecord[] }} SortOrder */
@@ -37,11 +38,9 @@ function createSortOrders(entityType, today) {
 export function useRecordList(entityType, { initialFilters, sortOrders, matchesFilters } = {}) {
   const today = useToday();
   const isLoaded = useAreRecordsLoaded();
-  const [query, setQuery] = useState('');
-  const [filters, setFilters] = useState({ ...INITIAL_FILTERS, ...initialFilters });
+  const criteria = useListCriteria(DEFAULT_FILTERS, initialFilters);
+  const { appliedQuery, filters } = criteria;
   const [sortIndex, setSortIndex] = useState(0);
-  // Typing stays responsive while the rows of the previous keystroke render.
-  const appliedQuery = useDeferredValue(query.trim());
 
   const orders = useMemo(
     () => sortOrders ?? createSortOrders(entityType, today),
@@ -62,23 +61,13 @@ export function useRecordList(entityType, { initialFilters, sortOrders, matchesF
   );
 
   return {
+    ...criteria,
     entityType,
     isLoaded,
     records,
     totalCount: useRecordCounts()[entityType] ?? 0,
-    query,
-    appliedQuery,
-    setQuery,
-    filters,
-    hasFilters: Object.keys(filters).some((name) => filters[name] !== INITIAL_FILTERS[name]),
-    updateFilters: (changedFilters) => setFilters((current) => ({ ...current, ...changedFilters })),
-    clearCriteria() {
-      setQuery('');
-      setFilters(INITIAL_FILTERS);
-    },
     sortOrder,
     selectNextSortOrder: () => setSortIndex((sortIndex + 1) % orders.length),
-    /** Changes with the search, filters and sort order, but not when a record changes. */
-    criteriaKey: JSON.stringify([appliedQuery, filters, sortIndex]),
+    criteriaKey: `${criteria.criteriaKey} ${sortIndex}`,
   };
 }

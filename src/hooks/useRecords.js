@@ -7,6 +7,7 @@ import {
   getSettings,
   listRecords,
 } from '../services/queryRecords';
+import { isFailed } from '../sync/outbox';
 import { useWorkspaceClient } from './useWorkspaceClient';
 
 /** @typedef {import('../entities/types').EntityRecord} EntityRecord */
@@ -63,11 +64,11 @@ export function useRecord(entityType, id) {
 /**
  * @param {string} entityType
  * @param {string | null | undefined} id
- * @returns {readonly import('../stores/recordRow').OutboxItem[]} Pending and failed, oldest first.
+ * @returns {import('../stores/recordRow').OutboxItem | undefined} The record's newest failed change.
  */
-export function useRecordOutboxItems(entityType, id) {
+export function useFailedItem(entityType, id) {
   const client = useWorkspaceClient();
-  return useRecordsStore(() => getRecordOutboxItems(client, entityType, id));
+  return useRecordsStore(() => getRecordOutboxItems(client, entityType, id).findLast(isFailed));
 }
 
 /** @returns {EntityRecord | null} `null` before sign-in and until the first sync. */

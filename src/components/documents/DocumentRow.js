@@ -1,10 +1,9 @@
 import { View } from 'react-native';
 
 import { useDocumentSummary } from '../../hooks/useDocuments';
-import { useRecord, useRecordOutboxItems } from '../../hooks/useRecords';
+import { useFailedItem, useRecord } from '../../hooks/useRecords';
 import { useUploadState } from '../../hooks/useUploads';
 import { createThemedStyles } from '../../styles/createThemedStyles';
-import { isFailed } from '../../sync/outbox';
 import { AppText } from '../AppText';
 import { FileThumbnail } from '../files/FileThumbnail';
 import { UploadStateTag } from '../files/UploadStateTag';
@@ -23,7 +22,7 @@ export function DocumentRow({ record, compact, style, ...rowProps }) {
   const summary = useDocumentSummary(record, { includesOrigin: !compact });
   const customer = useRecord('customer', record.customerId);
   const { uploadState } = useUploadState(record);
-  const hasFailedChange = useRecordOutboxItems('document', record.id).some(isFailed);
+  const hasFailedChange = useFailedItem('document', record.id) !== undefined;
 
   return (
     <ListRow

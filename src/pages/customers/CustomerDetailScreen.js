@@ -6,8 +6,7 @@ import { RecordEditorGate } from '../../components/records/RecordEditorGate';
 import { RecordNotices } from '../../components/records/RecordNotices';
 import { Screen } from '../../components/Screen';
 import { useRecordActions } from '../../hooks/useRecordActions';
-import { useRecord, useRecordOutboxItems } from '../../hooks/useRecords';
-import { isFailed } from '../../sync/outbox';
+import { useFailedItem, useRecord } from '../../hooks/useRecords';
 import { ContactCard } from './components/ContactCard';
 import { CustomerHeader } from './components/CustomerHeader';
 import { CustomerTabs } from './components/CustomerTabs';
@@ -25,7 +24,7 @@ function CustomerDetail({ id }) {
   const { t } = useTranslation();
   const styles = useCustomerDetailStyles();
   const customer = useRecord('customer', id);
-  const failedItem = useRecordOutboxItems('customer', id).findLast(isFailed);
+  const failedItem = useFailedItem('customer', id);
   const { restoreRecord } = useRecordActions().actions;
 
   return (

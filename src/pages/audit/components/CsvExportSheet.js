@@ -13,7 +13,7 @@ export function CsvExportSheet(props) {
   const { t } = useTranslation();
   const client = useWorkspaceClient();
   const today = useToday();
-  const exportJob = useCsvExport(t('audit.title'), async (context, signal) => {
+  const exportTask = useCsvExport(t('audit.title'), async (context, signal) => {
     await waitForHistory(client, signal);
     if (signal.aborted) return [];
     const filter = createAuditFilter(props.selection, today, context);
@@ -25,7 +25,7 @@ export function CsvExportSheet(props) {
   return (
     <ExportSheet
       {...props}
-      exportJob={exportJob}
+      exportTask={exportTask}
       icon="file-delimited-outline"
       title={t('import.export.action')}
       subtitle={t('import.export.auditDestination')}

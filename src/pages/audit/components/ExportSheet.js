@@ -21,16 +21,16 @@ import { spacing } from '../../../styles/tokens';
  * Other props go to `BottomSheet`.
  * @param {object} props
  * @param {import('../../../services/audit/auditSelection').AuditSelection} props.selection
- * @param {object} props.exportJob From `usePdfExport` or `useCsvExport`.
+ * @param {object} props.exportTask From `usePdfExport` or `useCsvExport`.
  * @param {string} props.icon
  * @param {{ icon: string, label: string, busyLabel: string }} props.button
  * @param {() => void} props.onDismiss
  */
-export function ExportSheet({ selection, exportJob, icon, button, onDismiss, ...sheetProps }) {
+export function ExportSheet({ selection, exportTask, icon, button, onDismiss, ...sheetProps }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const facts = describeExportScope(selection, useToday(), useFormatContext());
-  const { isExporting, errorMessage, startExport, cancelExport } = exportJob;
+  const { isExporting, errorMessage, startExport, cancelExport } = exportTask;
   const progressLabel = useSyncState(selectIsHistoryComplete)
     ? button.busyLabel
     : t('reports.audit.waiting');

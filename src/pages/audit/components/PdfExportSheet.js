@@ -7,7 +7,7 @@ import { ExportSheet } from './ExportSheet';
 /** @param {{ visible: boolean, selection: import('../hooks/useAuditSelection').AuditSelection, onDismiss: () => void }} props */
 export function PdfExportSheet(props) {
   const { t } = useTranslation();
-  const exportJob = usePdfExport(async (client, context, signal) => {
+  const exportTask = usePdfExport(async (client, context, signal) => {
     const pdf = await exportAuditReport(client, props.selection, context, signal);
     if (!signal.aborted) props.onDismiss();
     return pdf;
@@ -16,7 +16,7 @@ export function PdfExportSheet(props) {
   return (
     <ExportSheet
       {...props}
-      exportJob={exportJob}
+      exportTask={exportTask}
       icon="file-export-outline"
       title={t('reports.audit.action')}
       subtitle={t('reports.audit.destination')}

@@ -2,14 +2,13 @@ import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import { HistoryDownloadNotice } from '../../../components/audit/HistoryDownloadNotice';
+import { PRELOAD_SCREEN_COUNT } from '../../../hooks/usePagedList';
 import { UNFILTERED_SELECTION } from '../../../services/audit/auditSelection';
 import { useAuditStyles } from '../styles/AuditStyles';
 import { EntryDayList } from './EntryDayList';
 import { HiddenEntriesNote } from './HiddenEntriesNote';
 import { TrailFooter } from './TrailFooter';
 import { TrailPlaceholder } from './TrailPlaceholder';
-
-const PRELOAD_SCREEN_COUNT = 2;
 
 /**
  * @param {object} props

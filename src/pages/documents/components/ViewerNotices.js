@@ -2,11 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { UploadFailureNotice } from '../../../components/files/UploadFailureNotice';
 import { Notice } from '../../../components/Notice';
-import { useRecordOutboxItems } from '../../../hooks/useRecords';
+import { useFailedItem } from '../../../hooks/useRecords';
 import { useSyncState } from '../../../hooks/useSync';
 import { useUploadState } from '../../../hooks/useUploads';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
-import { isFailed } from '../../../sync/outbox';
 import { getErrorMessage } from '../../../utils/errorMessage';
 
 /**
@@ -16,7 +15,7 @@ import { getErrorMessage } from '../../../utils/errorMessage';
 export function ViewerNotices({ document, onRestore }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const failedItem = useRecordOutboxItems('document', document.id).findLast(isFailed);
+  const failedItem = useFailedItem('document', document.id);
   const { upload } = useUploadState(document);
   const isOffline = useSyncState((state) => state.connection === 'offline');
 

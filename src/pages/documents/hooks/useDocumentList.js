@@ -1,14 +1,14 @@
-import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDocuments } from '../../../hooks/useDocuments';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useListCriteria } from '../../../hooks/useListCriteria';
 import { usePagedList } from '../../../hooks/usePagedList';
 import { useAreRecordsLoaded, useRecordCounts, useRecords } from '../../../hooks/useRecords';
 import { useToday } from '../../../hooks/useToday';
 import { groupByCreationPeriod } from '../../../utils/dateGroups';
 
-const INITIAL_FILTERS = { origin: 'all', customerId: undefined, status: 'all' };
+const DEFAULT_FILTERS = { origin: 'all', customerId: undefined, status: 'all' };
 
 /** @typedef {ReturnType<typeof useDocumentList>} DocumentList */
 
@@ -16,10 +16,8 @@ const INITIAL_FILTERS = { origin: 'all', customerId: undefined, status: 'all' };
 export function useDocumentList() {
   const { t } = useTranslation();
   const { formatInstant } = useFormatters();
-  const [query, setQuery] = useState('');
-  const [filters, setFilters] = useState(INITIAL_FILTERS);
-  const appliedQuery = useDeferredValue(query.trim());
-  const criteriaKey = JSON.stringify([appliedQuery, filters]);
+  const criteria = useListCriteria(DEFAULT_FILTERS);
+  const { appliedQuery, filters, criteriaKey } = criteria;
 
   const documents = useDocuments({ query: appliedQuery, ...filters });
   const page = usePagedList(documents, criteriaKey);
@@ -27,6 +25,7 @@ export function useDocumentList() {
   const hasDeletedDocuments = useRecords('document', { status: 'deleted' }).length > 0;
 
   return {
+    ...criteria,
     isLoaded: useAreRecordsLoaded(),
     sections: groupByCreationPeriod(page.data, useToday()).map((section) => ({
       ...section,
@@ -38,16 +37,5 @@ export function useDocumentList() {
     matchCount: documents.length,
     totalCount,
     hasDeletedDocuments,
-    query,
-    appliedQuery,
-    setQuery,
-    filters,
-    hasFilters: Object.keys(filters).some((name) => filters[name] !== INITIAL_FILTERS[name]),
-    updateFilters: (changedFilters) => setFilters({ ...filters, ...changedFilters }),
-    clearCriteria() {
-      setQuery('');
-      setFilters(INITIAL_FILTERS);
-    },
-    criteriaKey,
   };
 }

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 
+import { useFormatContext } from '../../../hooks/useFormatContext';
 import { createTopicSearch } from '../topics/searchTopics';
 import { TOPIC_GROUPS } from '../topics/topicGroups';
 import { listTopics } from '../topics/topics';
-import { useTopicContext } from './useTopicContext';
 
 /**
  * @typedef {import('../topics/topics').Topic
@@ -12,7 +12,7 @@ import { useTopicContext } from './useTopicContext';
 
 /** @returns {{ topics: CatalogTopic[], searchTopics: (query: string) => CatalogTopic[] }} */
 export function useTopicCatalog() {
-  const context = useTopicContext();
+  const context = useFormatContext();
 
   return useMemo(() => {
     const topics = TOPIC_GROUPS.flatMap((group) =>

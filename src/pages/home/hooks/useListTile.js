@@ -1,10 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { getEntityDefinition } from '../../../entities';
 import { getEntityTitle } from '../../../entities/labels';
+import { useRecordNavigation } from '../../../hooks/useRecordNavigation';
 import { useRecordCounts } from '../../../hooks/useRecords';
-import { getListRoute } from '../../../navigation/recordRoutes';
 
 /**
  * Returns what the tile of a list shows and does.
@@ -13,11 +12,10 @@ import { getListRoute } from '../../../navigation/recordRoutes';
  */
 export function useListTile(entityType) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { openList } = useRecordNavigation();
   const count = useRecordCounts()[entityType] ?? 0;
   const { icon, tint } = getEntityDefinition(entityType);
   const title = getEntityTitle(entityType, t);
-  const { name, params } = getListRoute(entityType);
 
   return {
     title,
@@ -28,6 +26,6 @@ export function useListTile(entityType) {
       label: title,
       value: t('records.count', { count }),
     }),
-    openList: () => navigation.navigate(name, params),
+    openList: () => openList(entityType),
   };
 }

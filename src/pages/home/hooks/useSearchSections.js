@@ -1,11 +1,11 @@
 import { useCallback, useState } from 'react';
 
+import { PAGE_SIZE } from '../../../hooks/usePagedList';
 import { useRecordsQuery } from '../../../hooks/useRecords';
 import { searchRecords } from '../../../services/searchRecords';
 
 /** Few enough that the next list's matches are in view. */
 const PREVIEW_ROW_COUNT = 4;
-const PAGE_SIZE = 50;
 
 /**
  * Returns `SectionList` sections with the first matches of each list.

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { Notice } from '../../../components/Notice';
+import { useAuditQuery } from '../../../hooks/useAuditQuery';
 import { useMembership } from '../../../hooks/useSync';
-import { useHasStoredAmounts } from '../hooks/useHasStoredAmounts';
+import { hasStoredAmounts } from '../../../services/storedAmounts';
 import { useSaveSetting } from '../hooks/useSaveSetting';
 
 /**
@@ -15,7 +16,8 @@ import { useSaveSetting } from '../hooks/useSaveSetting';
 export function CurrencyNotice({ workspaceCurrencyCode, deviceCurrencyCode }) {
   const { t } = useTranslation();
   const { isAdmin } = useMembership();
-  const hasAmounts = useHasStoredAmounts();
+  // Amounts are assumed while the check runs, and when it fails.
+  const { data: hasAmounts = true } = useAuditQuery(hasStoredAmounts);
   const saveCurrency = useSaveSetting('currencyCode');
   const [isConfirming, setIsConfirming] = useState(false);
   const codes = { workspaceCurrency: workspaceCurrencyCode, deviceCurrency: deviceCurrencyCode };

@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../components/Notice';
-import { useRecordOutboxItems } from '../../../hooks/useRecords';
+import { useFailedItem } from '../../../hooks/useRecords';
 import { useMembership } from '../../../hooks/useSync';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
-import { isFailed } from '../../../sync/outbox';
 import { getErrorMessage } from '../../../utils/errorMessage';
 
 /**
@@ -17,7 +16,7 @@ export function SettingsNotices({ settings }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { isAdmin } = useMembership();
-  const failedItem = useRecordOutboxItems('settings', settings.id).findLast(isFailed);
+  const failedItem = useFailedItem('settings', settings.id);
 
   return (
     <>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PAGE_SIZE } from '../../../hooks/usePagedList';
 import { useOutbox, useSyncState } from '../../../hooks/useSync';
 import { useUnfinishedUploads } from '../../../hooks/useUploads';
 import { isFailed, isPending } from '../../../sync/outbox';
@@ -12,8 +13,6 @@ import { LostEditRow } from '../components/LostEditRow';
 import { MissingChangeRow } from '../components/MissingChangeRow';
 import { PendingChangeRow } from '../components/PendingChangeRow';
 import { PendingUploadRow } from '../components/PendingUploadRow';
-
-const PAGE_SIZE = 50;
 
 /**
  * @typedef {object} SyncRow
