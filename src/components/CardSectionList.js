@@ -8,7 +8,8 @@ import { SectionHeader } from './SectionHeader';
 
 /**
  * A screen's `SectionList`, in which each section is a card under a `SectionHeader`. A section may
- * have that header's `title`, `helpTopic` and `trailing`. Other props go to `SectionList`.
+ * have that header's `title`, `helpTopic` and `trailing`. With `hasFooterRow`, its footer ends the card.
+ * Other props go to `SectionList`.
  * @param {import('react-native').SectionListProps} props
  */
 export function CardSectionList({ renderItem, contentContainerStyle, ...listProps }) {
@@ -30,7 +31,10 @@ export function CardSectionList({ renderItem, contentContainerStyle, ...listProp
           <SectionHeader title={title} helpTopic={helpTopic} trailing={trailing} />
         )}
         renderItem={(info) => (
-          <CardItem isFirst={info.index === 0} isLast={info.index === info.section.data.length - 1}>
+          <CardItem
+            isFirst={info.index === 0}
+            isLast={info.index === info.section.data.length - 1 && !info.section.hasFooterRow}
+          >
             {renderItem(info)}
           </CardItem>
         )}
