@@ -1,5 +1,6 @@
 import { fetchPage } from '../api/syncApi';
 import { getAuthorId } from '../storage/auditPages';
+import { yieldToEventLoop } from '../utils/timeSlices';
 import { applyChangeResults } from './changeResults';
 import { findLostEdits } from './lostEdits';
 import { addNotices, dismissNotices } from './notices';
@@ -71,6 +72,8 @@ export async function pullChanges(client) {
     request = page.hasMore ? requestPage(client, page.cursor) : null;
     // The next iteration throws a failure of `request`; until then it must not count as unhandled.
     request?.catch(() => {});
+    // Storing occupies the thread, so the request and any pending touch go first.
+    if (request) await yieldToEventLoop();
     await storePage(client, page);
   }
 }
