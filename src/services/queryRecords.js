@@ -4,13 +4,14 @@ import { createSearchMatcher } from '../utils/text';
 
 /** @typedef {import('./workspaceClient').WorkspaceClient} WorkspaceClient */
 /** @typedef {import('../entities/types').EntityRecord} EntityRecord */
-/** @typedef {{ query?: string, status?: 'all' | 'active' | 'inactive' | 'deleted' }} ListOptions */
+/** @typedef {{ query?: string, status?: 'all' | 'active' | 'inactive' | 'deleted' | 'includingDeleted' }} ListOptions */
 
 const STATUS_PREDICATES = {
   all: (record) => !record.deleted,
   active: isActiveRecord,
   inactive: (record) => !record.deleted && !record.active,
   deleted: (record) => record.deleted,
+  includingDeleted: () => true,
 };
 
 function getClientTable(client, entityType) {
@@ -46,10 +47,14 @@ export function getRecordOutboxItems(client, entityType, id) {
 export function listRecords(client, entityType, { query = '', status = 'all' } = {}) {
   const matchesStatus = STATUS_PREDICATES[status];
   const matchesQuery = createSearchMatcher(query);
-  return getClientTable(client, entityType)
-    .getSortedRows()
-    .filter((row) => row.record && matchesQuery(row.searchText) && matchesStatus(row.record))
-    .map((row) => row.record);
+  const rows = getClientTable(client, entityType).getSortedRows();
+  const records = [];
+  rows.forEach(({ record, searchText }) => {
+    if (record && (query === '' || matchesQuery(searchText)) && matchesStatus(record)) {
+      records.push(record);
+    }
+  });
+  return records;
 }
 
 /**

@@ -11,9 +11,8 @@ import { getRecord, getSettings, listRecords } from './queryRecords';
  * @returns {string[]} Includes the codes of deleted records, so that those can still be restored.
  */
 export function listUsedCodes(client, entityType) {
-  return listRecords(client, entityType)
-    .concat(listRecords(client, entityType, { status: 'deleted' }))
-    .map((record) => record.code);
+  const records = listRecords(client, entityType, { status: 'includingDeleted' });
+  return records.map((record) => record.code);
 }
 
 /**

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -8,6 +9,8 @@ import { RecordField } from './RecordField';
 
 /** On a narrow phone or with large text, two half-width fields no longer fit and wrap. */
 const MIN_HALF_FIELD_WIDTH = 160;
+/** About one screenful. The other sections render after these. */
+const INITIAL_SECTION_COUNT = 2;
 
 function groupIntoSections(fields) {
   const sections = [];
@@ -30,8 +33,10 @@ export function RecordFields({ form }) {
     styles.halfWidth,
     { minWidth: MIN_HALF_FIELD_WIDTH * Math.min(fontScale, 1.5) },
   ];
+  const sections = groupIntoSections(getEntityDefinition(form.entityType).fields);
+  const sectionCount = useDeferredValue(sections.length, INITIAL_SECTION_COUNT);
 
-  return groupIntoSections(getEntityDefinition(form.entityType).fields).map((section, index) => (
+  return sections.slice(0, sectionCount).map((section, index) => (
     <View key={section.fields[0].name}>
       {section.name && (
         <SectionHeader

@@ -90,7 +90,7 @@ export function RecordListScaffold({
       <CardList
         {...listProps}
         dividerInset={dividerInset}
-        initialNumToRender={12}
+        initialNumToRender={10}
         windowSize={7}
         renderItem={({ item }) => (
           <SwipeableRecordRow

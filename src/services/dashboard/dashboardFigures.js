@@ -61,23 +61,25 @@ export function computeDashboardFigures(client, today) {
   const startInstant = windowStart && parseCalendarDate(windowStart).toISOString();
   const isInWindow = (instant) => startInstant === null || instant >= startInstant;
 
-  const tables = MASTER_LIST_DEFINITIONS.map(({ entityType }) => ({
-    entityType,
-    records: listRecords(client, entityType),
-    deletedRecords: listRecords(client, entityType, { status: 'deleted' }),
-  }));
+  const changeInstants = [];
+  const tables = MASTER_LIST_DEFINITIONS.map(({ entityType }) => {
+    const table = { entityType, records: [], addedCount: 0 };
+    for (const record of listRecords(client, entityType, { status: 'includingDeleted' })) {
+      if (isInWindow(record.updatedAt)) changeInstants.push(record.updatedAt);
+      if (record.deleted) continue;
+      table.records.push(record);
+      if (isInWindow(record.createdAt)) table.addedCount += 1;
+    }
+    return table;
+  });
   const customers = tables.find(({ entityType }) => entityType === 'customer').records;
-  const changeInstants = tables
-    .flatMap(({ records, deletedRecords }) => records.concat(deletedRecords))
-    .map((record) => record.updatedAt)
-    .filter(isInWindow);
 
   return {
     historyMonths,
-    lists: tables.map(({ entityType, records }) => ({
+    lists: tables.map(({ entityType, records, addedCount }) => ({
       entityType,
       count: records.length,
-      addedCount: records.filter((record) => isInWindow(record.createdAt)).length,
+      addedCount,
     })),
     ...countCustomersByCategory(client, customers),
     changes: countChangesByPeriod(changeInstants, windowStart, today),
