@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { getEntityDefinition, getRecordLabel } from '../entities';
 import { parseFormValues, toFormValues } from '../entities/formValues';
 import { normalizeValues } from '../entities/normalizeValues';
-import { diffValues } from '../services/recordValues';
+import { getEditedValues } from '../services/recordValues';
 import { saveRecord, validateRecord, ValidationError } from '../services/saveRecord';
 import { suggestNewValues } from '../services/suggestValues';
 import { useAdapters } from './useAdapters';
@@ -66,9 +66,8 @@ export function useRecordForm({
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
   const isSavingRef = useRef(false);
 
-  /** Diffs against the values at opening, so that another device's edit to another field survives. */
   const getChangedValues = (values) => ({
-    ...diffValues(entityType, openedValues, { ...openedValues, ...values }).newValues,
+    ...getEditedValues(entityType, openedValues, values),
     ...(record.deleted && { deleted: false }),
   });
 

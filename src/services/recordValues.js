@@ -1,4 +1,5 @@
 import { getEntityDefinition } from '../entities';
+import { findMissingUnitField } from '../entities/unitFields';
 
 /** @typedef {import('../entities/types').RecordValues} RecordValues */
 
@@ -40,4 +41,19 @@ export function diffValues(entityType, oldRecord, newRecord) {
     newValues[name] = newValue;
   }
   return { oldValues, newValues };
+}
+
+/**
+ * Returns the fields that the user changed in a form. Leaving out the others keeps another
+ * device's edits of them, except that a changed number is saved with the unit it was typed in.
+ *
+ * @param {string} entityType
+ * @param {RecordValues} openedValues
+ * @param {RecordValues} formValues
+ * @returns {RecordValues}
+ */
+export function getEditedValues(entityType, openedValues, formValues) {
+  const { newValues } = diffValues(entityType, openedValues, { ...openedValues, ...formValues });
+  const unitFieldName = findMissingUnitField(entityType, newValues);
+  return unitFieldName ? { ...newValues, [unitFieldName]: formValues[unitFieldName] } : newValues;
 }

@@ -111,6 +111,19 @@ describe('saving', () => {
     ]);
   });
 
+  test('a typed percentage stays one when another device changes the raise’s type', async () => {
+    const [raise] = await receiveRecords(client, [
+      { entityType: 'raise', name: 'Evening', appliesTo: 'evening', type: 'percent', value: 25 },
+    ]);
+    await renderEditor(client, raise);
+    await typeText('Value (required)', '30');
+    await act(() => receiveRecords(client, [{ ...raise, type: 'amount', value: 1500 }]));
+
+    await pressButton('Save');
+
+    expect(listRecords(client, 'raise')).toMatchObject([{ type: 'percent', value: 30 }]);
+  });
+
   test('a failed storage write is shown, and the form can be saved again', async () => {
     await renderEditor(client, NEW_CUSTOMER);
     await typeText(NAME, 'Acorn');

@@ -1,18 +1,12 @@
-// An update holds only the changed fields, but some numbers mean nothing without another field: a
-// raise's `value` needs its `type`, and an invoice's total needs its `currencyCode`.
-import { getFieldDefinition } from '../../entities';
+// An update holds only the changed fields, so the unit of a changed number has to be looked up.
+import { findMissingUnitField } from '../../entities/unitFields';
 import { getRecord, getRecordOutboxItems } from '../queryRecords';
 import { getAppliedValues } from './entryValues';
 
 /** @typedef {import('../auditEntries').TrailEntry} TrailEntry */
 
-const UNIT_FIELD_NAMES_BY_KIND = { percentOrMoney: 'type', money: 'currencyCode' };
-
-function findMissingUnitField({ action, entityType, newValues }) {
-  if (action !== 'update') return undefined;
-  return Object.keys(newValues)
-    .map((fieldName) => UNIT_FIELD_NAMES_BY_KIND[getFieldDefinition(entityType, fieldName)?.kind])
-    .find((name) => name && !(name in newValues) && getFieldDefinition(entityType, name));
+function findUnchangedUnitField({ action, entityType, newValues }) {
+  return action === 'update' ? findMissingUnitField(entityType, newValues) : undefined;
 }
 
 async function readPreviousValue(readEntry, entry, fieldName) {
@@ -36,7 +30,7 @@ async function readPreviousValue(readEntry, entry, fieldName) {
 export async function addStoredUnitValues(readEntry, entries) {
   const results = [...entries];
   for (const [index, entry] of entries.entries()) {
-    const fieldName = findMissingUnitField(entry);
+    const fieldName = findUnchangedUnitField(entry);
     if (!fieldName) continue;
     const value = await readPreviousValue(readEntry, entry, fieldName);
     results[index] = { ...entry, unitValues: { [fieldName]: value } };
@@ -52,7 +46,7 @@ export async function addStoredUnitValues(readEntry, entries) {
  * @returns {TrailEntry}
  */
 export function addUnsyncedUnitValues(client, entry) {
-  const fieldName = findMissingUnitField(entry);
+  const fieldName = findUnchangedUnitField(entry);
   if (!fieldName) return entry;
   const { entityType, entityId, outboxItem } = entry;
   const nextItem = getRecordOutboxItems(client, entityType, entityId).find(
