@@ -175,6 +175,13 @@ describe('the round trip changes nothing', () => {
     );
   });
 
+  test.each(['#N/A', '1E+10'])('for the stored text %s', async (notes) => {
+    const client = await createTestWorkspace();
+    await createCustomer(client, { notes });
+
+    expect(await planRoundTrip(client, 'customer')).toEqual({ unchanged: 1 });
+  });
+
   test('for records and references with the same name', async () => {
     const client = await createTestWorkspace();
     for (const capacity of [2, 3]) {

@@ -153,8 +153,10 @@ function createKindParser(field, context) {
  */
 export function createCellParser(field, context) {
   const parseValue = createKindParser(field, context);
-  return (text, record) =>
-    text[0] === '#' && SPREADSHEET_ERROR_PATTERN.test(text)
-      ? createFailure('spreadsheet_error')
-      : parseValue(text, record);
+  return (text, record) => {
+    // A cell that repeats the stored text is intact, however much it looks like a spreadsheet's fault.
+    if (text === record[field.name]) return { value: text };
+    if (SPREADSHEET_ERROR_PATTERN.test(text)) return createFailure('spreadsheet_error');
+    return parseValue(text, record);
+  };
 }
