@@ -16,6 +16,7 @@ test.each([
   ["o'brien", 'O’Brien'],
   ['2075550142', '(207) 555-0142'],
   ['207-555-0142', '2075550142'],
+  ['2075550142', '(207) 555-0142 Ext. 12'],
 ])('the query "%s" finds "%s"', (query, value) => {
   expect(createSearchMatcher(query)(createSearchText([null, value]))).toBe(true);
 });
