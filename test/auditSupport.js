@@ -1,17 +1,7 @@
-import { createTranslator } from '../src/locales/i18n';
 import { listAuditEntries } from '../src/services/auditEntries';
-import { createFormatters } from '../src/utils/formatters';
-import { DEVICE_LOCALES } from './fakes/createFakeAdapters';
+import { createTextContext } from './createFormatContext';
 
-/** English text, British formats and pounds. */
-export const TEXT_CONTEXT = {
-  t: createTranslator('en'),
-  formatters: createFormatters({
-    deviceLocale: DEVICE_LOCALES['en-GB'],
-    language: 'en',
-    currencyCode: 'GBP',
-  }),
-};
+export const TEXT_CONTEXT = createTextContext();
 
 /** Returns a partial entry, for `receiveAuditEntries`, about a record called `name`. */
 export function createNamedEntry(name, values) {

@@ -1,26 +1,9 @@
 // Runs the steps of an import without its screen.
-import { getRecordLabel } from '../src/entities';
-import { createTranslator } from '../src/locales/i18n';
 import { planImport } from '../src/services/import/planImport';
 import { findQuestions, resolveAnswers } from '../src/services/import/questions';
 import { readTable } from '../src/services/import/readTable';
 import { runImport } from '../src/services/import/runImport';
-import { getRecord, getSettings } from '../src/services/queryRecords';
-import { createFormatters } from '../src/utils/formatters';
-import { DEVICE_LOCALES } from './fakes/createFakeAdapters';
-
-export function createFormatContext(client, { languageTag = 'en-GB', language = 'en' } = {}) {
-  const { currencyCode } = getSettings(client);
-  return {
-    t: createTranslator(language),
-    formatters: createFormatters({
-      deviceLocale: DEVICE_LOCALES[languageTag],
-      language,
-      currencyCode,
-    }),
-    getReferenceLabel: (entityType, id) => getRecordLabel(getRecord(client, entityType, id)),
-  };
-}
+import { createFormatContext } from './createFormatContext';
 
 /** @param {string | Buffer} content */
 export function readCsv(entityType, content, { name = 'list.csv', encoding } = {}) {

@@ -1,16 +1,4 @@
 // Inputs for the templates, and readers of the HTML that they return.
-import { getRecordLabel } from '../src/entities';
-import { getRecord } from '../src/services/queryRecords';
-import { TEXT_CONTEXT } from './auditSupport';
-
-/** Returns a `PrintContext` with English text, British formats, pounds and UTC. */
-export function createPrintContext(client) {
-  return {
-    ...TEXT_CONTEXT,
-    language: 'en',
-    getReferenceLabel: (entityType, id) => getRecordLabel(getRecord(client, entityType, id)),
-  };
-}
 
 export function createFrame(overrides) {
   return {

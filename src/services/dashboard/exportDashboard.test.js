@@ -1,25 +1,21 @@
+import { createFormatContext } from '../../../test/createFormatContext';
 import {
   createCustomer,
   createRecord,
   createTestWorkspace,
 } from '../../../test/createTestWorkspace';
-import {
-  createPrintContext,
-  getLastPrintJob,
-  readFacts,
-  readTexts,
-} from '../../../test/printSupport';
+import { getLastPrintJob, readFacts, readTexts } from '../../../test/printSupport';
 import { exportDashboard } from './exportDashboard';
 
 async function exportHtml(client) {
-  await exportDashboard(client, createPrintContext(client));
+  await exportDashboard(client, createFormatContext(client));
   return getLastPrintJob(client).html;
 }
 
 test('the PDF is saved as a dashboard document', async () => {
   const client = await createTestWorkspace();
 
-  const pdf = await exportDashboard(client, createPrintContext(client));
+  const pdf = await exportDashboard(client, createFormatContext(client));
 
   expect(pdf).toMatchObject({ entityType: 'document', kind: 'dashboard', title: 'Dashboard' });
 });

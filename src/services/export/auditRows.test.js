@@ -1,10 +1,10 @@
+import { createFormatContext } from '../../../test/createFormatContext';
 import {
   createCustomer,
   createRecord,
   createTestWorkspace,
   updateRecord,
 } from '../../../test/createTestWorkspace';
-import { createFormatContext } from '../../../test/importSupport';
 import { confirmOutbox, receiveAuditEntries } from '../../../test/serverResponses';
 import { createAuditRows } from './auditRows';
 

@@ -1,11 +1,12 @@
 import * as fc from 'fast-check';
 
+import { createFormatContext } from '../../../test/createFormatContext';
 import {
   createCustomer,
   createRecord,
   createTestWorkspace,
 } from '../../../test/createTestWorkspace';
-import { countRows, createFormatContext, importCsv, planCsv } from '../../../test/importSupport';
+import { countRows, importCsv, planCsv } from '../../../test/importSupport';
 import { receiveRecords } from '../../../test/serverResponses';
 import { MASTER_LIST_DEFINITIONS } from '../../entities';
 import { LOCALES } from '../../locales';

@@ -1,13 +1,9 @@
 import { setImmediate } from 'node:timers/promises';
 
 import { createNamedEntry } from '../../../test/auditSupport';
+import { createFormatContext } from '../../../test/createFormatContext';
 import { createCustomer, createTestWorkspace } from '../../../test/createTestWorkspace';
-import {
-  createPrintContext,
-  getLastPrintJob,
-  readFacts,
-  readRows,
-} from '../../../test/printSupport';
+import { getLastPrintJob, readFacts, readRows } from '../../../test/printSupport';
 import { receiveAuditEntries, receivePage } from '../../../test/serverResponses';
 import { UNFILTERED_SELECTION } from '../audit/auditSelection';
 import { exportAuditReport, MAX_EXPORT_ENTRY_COUNT } from './auditReport';
@@ -26,7 +22,7 @@ function createCityEntry(name, values) {
 
 function startExport(client, { selection, signal = new AbortController().signal } = {}) {
   const fullSelection = { ...UNFILTERED_SELECTION, ...selection };
-  return exportAuditReport(client, fullSelection, createPrintContext(client), signal);
+  return exportAuditReport(client, fullSelection, createFormatContext(client), signal);
 }
 
 async function exportEntries(entries, selection) {

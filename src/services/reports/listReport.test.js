@@ -1,15 +1,10 @@
+import { createFormatContext } from '../../../test/createFormatContext';
 import {
   createCustomer,
   createRecord,
   createTestWorkspace,
 } from '../../../test/createTestWorkspace';
-import {
-  createPrintContext,
-  getLastPrintJob,
-  readFacts,
-  readRows,
-  readTexts,
-} from '../../../test/printSupport';
+import { getLastPrintJob, readFacts, readRows, readTexts } from '../../../test/printSupport';
 import { receiveRecords } from '../../../test/serverResponses';
 import { MASTER_LIST_DEFINITIONS } from '../../entities';
 import { deleteRecord } from '../deleteRecord';
@@ -62,7 +57,7 @@ const SAMPLE_ROWS = {
 
 function buildHtml(client, entityType, options) {
   const reportOptions = { ...createReportOptions(entityType, TODAY), ...options };
-  return buildListReport(client, reportOptions, createPrintContext(client)).html;
+  return buildListReport(client, reportOptions, createFormatContext(client)).html;
 }
 
 function readColumn(html, label) {
@@ -206,7 +201,7 @@ test('an export prints on the paper size of the settings and saves a document', 
   await createCustomer(client);
 
   const options = createReportOptions('customer', TODAY);
-  const pdf = await exportListReport(client, options, createPrintContext(client));
+  const pdf = await exportListReport(client, options, createFormatContext(client));
 
   expect(getLastPrintJob(client)).toMatchObject({ width: 612, height: 792 });
   expect(pdf).toMatchObject({ entityType: 'document', kind: 'report', title: 'Customer list' });

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createNamedEntry } from '../../../../test/auditSupport';
 import { createTestWorkspace } from '../../../../test/createTestWorkspace';
@@ -25,72 +25,119 @@ async function openExportSheet() {
   await pressButton(/^Export as PDF/);
 }
 
-async function startExport() {
+async function startPdfExport() {
   await openExportSheet();
   await pressButton('Generate PDF');
 }
 
 const waitForViewer = () => screen.findByRole('button', { name: 'Share', disabled: false });
 
-test('the sheet shows the dates and the time zone of the export', async () => {
-  await renderTrail();
+describe('as PDF', () => {
+  test('the sheet shows the dates and the time zone of the export', async () => {
+    await renderTrail();
 
-  await openExportSheet();
+    await openExportSheet();
 
-  expect(getSheet('Export as PDF').getByText('9 Jan 2026 – 9 Jan 2027')).toBeOnTheScreen();
-  expect(getSheet('Export as PDF').getByText('UTC')).toBeOnTheScreen();
+    expect(getSheet('Export as PDF').getByText('9 Jan 2026 – 9 Jan 2027')).toBeOnTheScreen();
+    expect(getSheet('Export as PDF').getByText('UTC')).toBeOnTheScreen();
+  });
+
+  test('the PDF holds the entries that match the search', async () => {
+    const client = await renderTrail();
+    await typeText('Search records and values', 'north');
+
+    await startPdfExport();
+
+    await waitForViewer();
+    expect(readRows(getLastPrintJob(client).html)).toEqual([
+      expect.arrayContaining(['Northwind\nCustomer']),
+    ]);
+  });
+
+  test('the sheet is closed on return from the PDF', async () => {
+    await renderTrail();
+    await startPdfExport();
+    await waitForViewer();
+
+    await pressButton('Back');
+
+    expect(screen.getByLabelText('Search records and values')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Generate PDF' })).toBeNull();
+  });
+
+  test('the export waits for the history and then continues by itself', async () => {
+    const client = await renderTrail({ latestSequence: 3 });
+
+    await startPdfExport();
+    expect(screen.getByRole('button', { name: 'Waiting for history…' })).toBeBusy();
+    await act(() => receiveAuditEntries(client, [createEntry('Birch')]));
+
+    await waitForViewer();
+    expect(readRows(getLastPrintJob(client).html)).toHaveLength(3);
+  });
+
+  test('Cancel stops an export that is waiting', async () => {
+    const client = await renderTrail({ latestSequence: 3 });
+    await startPdfExport();
+
+    await pressButton('Cancel');
+    await act(() => receiveAuditEntries(client, [createEntry('Birch')]));
+    await flushUpdates();
+
+    expect(getLastPrintJob(client)).toBeUndefined();
+  });
+
+  test('a failed export says so in the sheet', async () => {
+    const client = await renderTrail();
+    failNextPrint(client);
+
+    await startPdfExport();
+
+    expect(getSheet('Export as PDF').getByRole('alert')).toHaveTextContent(
+      /Couldn’t create the PDF/,
+    );
+  });
 });
 
-test('the PDF holds the entries that match the search', async () => {
-  const client = await renderTrail();
-  await typeText('Search records and values', 'north');
+describe('as CSV', () => {
+  async function startCsvExport() {
+    await pressButton('More actions');
+    await pressButton(/^Export as CSV/);
+    await pressButton('Share the file');
+  }
 
-  await startExport();
+  async function readSharedNames({ adapters: { sharing } }) {
+    await waitFor(() => expect(sharing.sharedFiles).toHaveLength(1));
+    return sharing.sharedFiles[0].text.match(/Northwind|Acorn|Birch/g);
+  }
 
-  await waitForViewer();
-  expect(readRows(getLastPrintJob(client).html)).toEqual([
-    expect.arrayContaining(['Northwind\nCustomer']),
-  ]);
-});
+  test('the file holds the entries that match the search', async () => {
+    const client = await renderTrail();
+    await typeText('Search records and values', 'north');
 
-test('the sheet is closed on return from the PDF', async () => {
-  await renderTrail();
-  await startExport();
-  await waitForViewer();
+    await startCsvExport();
 
-  await pressButton('Back');
+    expect(await readSharedNames(client)).toEqual(['Northwind']);
+  });
 
-  expect(screen.getByLabelText('Search records and values')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Generate PDF' })).toBeNull();
-});
+  test('the export waits for the history and then continues by itself', async () => {
+    const client = await renderTrail({ latestSequence: 3 });
 
-test('the export waits for the history and then continues by itself', async () => {
-  const client = await renderTrail({ latestSequence: 3 });
+    await startCsvExport();
+    expect(screen.getByRole('button', { name: 'Waiting for history…' })).toBeBusy();
+    await act(() => receiveAuditEntries(client, [createEntry('Birch')]));
 
-  await startExport();
-  expect(screen.getByRole('button', { name: 'Waiting for history…' })).toBeBusy();
-  await act(() => receiveAuditEntries(client, [createEntry('Birch')]));
+    expect(await readSharedNames(client)).toEqual(['Birch', 'Acorn', 'Northwind']);
+  });
 
-  await waitForViewer();
-  expect(readRows(getLastPrintJob(client).html)).toHaveLength(3);
-});
+  test('Cancel stops an export that is waiting', async () => {
+    const client = await renderTrail({ latestSequence: 3 });
+    await startCsvExport();
 
-test('Cancel stops an export that is waiting', async () => {
-  const client = await renderTrail({ latestSequence: 3 });
-  await startExport();
+    await pressButton('Cancel');
+    await act(() => receiveAuditEntries(client, [createEntry('Birch')]));
+    await flushUpdates();
 
-  await pressButton('Cancel');
-  await act(() => receiveAuditEntries(client, [createEntry('Birch')]));
-  await flushUpdates();
-
-  expect(getLastPrintJob(client)).toBeUndefined();
-});
-
-test('a failed export says so in the sheet', async () => {
-  const client = await renderTrail();
-  failNextPrint(client);
-
-  await startExport();
-
-  expect(getSheet('Export as PDF').getByRole('alert')).toHaveTextContent(/Couldn’t create the PDF/);
+    expect(client.adapters.sharing.sharedFiles).toEqual([]);
+  });
 });
