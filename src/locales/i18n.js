@@ -39,7 +39,7 @@ function mergeTopicFiles(topicFiles) {
 }
 
 /**
- * Returns a `t` function for code outside React, such as PDF templates.
+ * Returns a `t` function for code outside React.
  * @param {string} language
  * @returns {import('i18next').TFunction}
  */

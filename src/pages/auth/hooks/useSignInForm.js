@@ -6,7 +6,15 @@ import { useSession, useSessionState } from '../../../hooks/useSession';
 import { signInWithPassword } from '../../../services/session/signIn';
 import { useSendMail } from './useSendMail';
 
-/** Manages the sign-in form, whose address also serves the magic link. */
+/**
+ * Manages the sign-in form, whose address also serves the magic link.
+ * @returns {{
+ *   form: ReturnType<typeof useRequestForm>,
+ *   sendMagicLink: () => Promise<void>,
+ *   isSendingMagicLink: boolean,
+ *   openMailRequest: (purpose: import('../../../stores/sessionStore').MailPurpose) => void,
+ * }}
+ */
 export function useSignInForm() {
   const navigation = useNavigation();
   const session = useSession();

@@ -7,7 +7,10 @@ import { createWorkspace } from '../../../services/session/account';
 import { selectSuggestedDisplayName } from '../../../stores/sessionStore';
 import { getDefaultPaperSize } from '../../../utils/region';
 
-/** Manages the form that creates a workspace, with defaults from the device's locale. */
+/**
+ * Manages the form that creates a workspace, with defaults from the device's locale.
+ * @returns {ReturnType<typeof useRequestForm>}
+ */
 export function useWorkspaceForm() {
   const { t } = useTranslation();
   const session = useSession();
