@@ -21,6 +21,26 @@ test('acceptance 12: help opens in the Raises editor while offline', async ({
   await expect(sheet.getByText(/^When this raise is added to the normal rate/)).toBeVisible();
 });
 
+test('acceptance 12: choosing Dutch while offline translates help without a restart', async ({
+  account,
+  openDevice,
+}) => {
+  const { page, context, goOffline } = await openDevice({ account, locale: 'en-US' });
+  await goOffline();
+  await context.setOffline(true);
+  await getButton(page, 'Settings').tap();
+
+  await getButton(page, /^Language/).tap();
+  await page.getByRole('radio', { name: 'Nederlands' }).tap();
+  await getButton(page, 'Terug').tap();
+  await getButton(page, /^Toeslagen:/).tap();
+  await getButton(page, 'Toeslag toevoegen').tap();
+  await getButton(page, 'Help: Geldt voor').tap();
+
+  const sheet = page.getByRole('dialog', { name: 'Geldt voor' });
+  await expect(sheet.getByText(/^Wanneer deze toeslag boven op het normale tarief/)).toBeVisible();
+});
+
 test('the "?" of a picker field opens only help and keeps the typed text', async ({
   account,
   openDevice,
