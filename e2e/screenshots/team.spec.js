@@ -137,3 +137,21 @@ test('Connected apps', async ({ demoAccount, openDevice }) => {
   await expect(page.getByText(/^rga_/)).toBeVisible();
   await capture(page, 'team-app-token');
 });
+
+test('Account without a password', async ({ demoAccount, openDevice }) => {
+  const { page } = await openDevice({ account: demoAccount });
+  await page.route('**/account', async (route) => {
+    const response = await route.fetch();
+    const account = await response.json();
+    const user = { ...account.user, hasPassword: false };
+    await route.fulfill({ response, json: { ...account, user } });
+  });
+  await openFromSettings(page, 'Account');
+  await getButton(page, /^Password.*Not set/).tap();
+  await capture(page, 'team-account-first-password');
+
+  await getField(page, 'New password').fill('kiln river ochre');
+  await getButton(page, 'Save password').tap();
+  await expect(page.getByRole('alert')).toContainText('Forgot password?');
+  await capture(page, 'team-account-first-password-refused');
+});

@@ -62,6 +62,20 @@ describe('profile', () => {
     expect(screen.getByText('Password saved')).toBeOnTheScreen();
   });
 
+  test('a refused first password says to sign in with a new link', async () => {
+    const error = { code: 'wrong_password', message: 'refused', field: 'currentPassword' };
+    await renderAccount({
+      account: { user: { ...DANA, hasPassword: false } },
+      handlers: { 'POST /auth/password': () => ({ status: 403, data: { error } }) },
+    });
+
+    await pressButton(/^Password/);
+    await typeText('New password', 'kiln river ochre');
+    await pressButton('Save password');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/sign out and tap “Forgot password\?”/);
+  });
+
   test('offline the rows are locked, with the reason', async () => {
     await renderAccount({ handlers: { 'GET /sessions': undefined } });
 

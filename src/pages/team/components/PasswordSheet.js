@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { FormSheet } from '../../../components/FormSheet';
+import { Notice } from '../../../components/Notice';
 import { PasswordField } from '../../../components/PasswordField';
 import { useRequestForm } from '../../../hooks/useRequestForm';
 import { useSession } from '../../../hooks/useSession';
@@ -12,9 +13,11 @@ export function PasswordSheet({ hasPassword, visible, onDismiss }) {
   const { t } = useTranslation();
   const session = useSession();
   const confirmChange = useConfirmChange();
+  const firstPasswordRule = t('team.password.firstPasswordRule');
 
   const form = useRequestForm({
-    defaultValues: { currentPassword: '', password: '' },
+    defaultValues: hasPassword ? { currentPassword: '', password: '' } : { password: '' },
+    messagesByErrorCode: hasPassword ? {} : { wrong_password: firstPasswordRule },
     resetKey: visible,
     async onSubmit(request) {
       await setPassword(session, request);
@@ -32,6 +35,7 @@ export function PasswordSheet({ hasPassword, visible, onDismiss }) {
       form={form}
       submitLabel={t('auth.setPassword.submit')}
     >
+      {!hasPassword && !form.requestError && <Notice message={firstPasswordRule} />}
       {hasPassword && (
         <PasswordField
           control={form.control}
