@@ -29,16 +29,16 @@ test('audit trail and its filters', async ({ backend, demoAccount, openDevice })
   await getButton(page, /Lift truck 2/).waitFor();
   await capture(page, 'audit-trail');
 
-  await captureSheet(page, 'All lists', 'audit-filter-list');
+  await captureSheet(page, 'List', 'audit-filter-list');
   await getButton(page, 'Close').tap();
-  await captureSheet(page, 'All users', 'audit-filter-user');
+  await captureSheet(page, 'User', 'audit-filter-user');
   await getButton(page, 'Close').tap();
-  await captureSheet(page, 'Last 12 months', 'audit-filter-dates');
+  await captureSheet(page, 'Dates: Last 12 months', 'audit-filter-dates');
   await getButton(page, /^Last day/).tap();
   await pickDate(page, '2020-01-01');
   await capture(page, 'audit-filter-dates-error');
   await getButton(page, 'All dates').tap();
-  await captureSheet(page, 'All entries', 'audit-filter-warnings');
+  await captureSheet(page, 'Warnings', 'audit-filter-warnings');
   await getButton(page, 'Done').tap();
 
   await page.getByRole('searchbox').fill('northwind');

@@ -114,7 +114,7 @@ describe('filters', () => {
   test('the list filter keeps one type', async () => {
     await renderTwoEntries({ entityType: 'holiday' });
 
-    await chooseOption('All lists', 'Holidays');
+    await chooseOption('List', 'Holidays');
 
     expect(listNames()).toEqual(['Acorn']);
   });
@@ -126,7 +126,7 @@ describe('filters', () => {
       { entityType: 'member', entityId: 'user-2', action: 'delete' },
     ]);
 
-    await chooseOption('All users', 'Former member');
+    await chooseOption('User', 'Former member');
 
     expect(listNames()).toEqual(['Acorn']);
   });
@@ -140,7 +140,7 @@ describe('filters', () => {
   ])('"%s" hides the others', async (label, values) => {
     await renderTwoEntries(values);
 
-    await pressButton('All entries');
+    await pressButton('Warnings');
     await pressElement(screen.getByRole('switch', { name: label }));
     await pressButton('Done');
 
@@ -156,11 +156,11 @@ describe('filters', () => {
   });
 
   test.each([
-    ['All lists', 'Help: Filter by list'],
-    ['All users', 'Help: Filter by user'],
-    ['Last 12 months', 'Help: Filter by date'],
-    ['All entries', 'Help: Flagged entries'],
-    ['All entries', 'Help: Entries with conflicts'],
+    ['List', 'Help: Filter by list'],
+    ['User', 'Help: Filter by user'],
+    ['Dates: Last 12 months', 'Help: Filter by date'],
+    ['Warnings', 'Help: Flagged entries'],
+    ['Warnings', 'Help: Entries with conflicts'],
   ])('the sheet of "%s" has "%s"', async (chipLabel, helpLabel) => {
     await renderTwoEntries();
 
@@ -195,7 +195,7 @@ describe('dates', () => {
   test('a preset narrows the period', async () => {
     await renderTwoEntries({ at: '2026-12-20T10:15:00.000Z' });
 
-    await pressButton('Last 12 months');
+    await pressButton('Dates: Last 12 months');
     await pressButton('Last 7 days');
 
     expect(listNames()).toEqual(['Birch']);
@@ -203,7 +203,7 @@ describe('dates', () => {
 
   test('custom dates reach outside the history window', async () => {
     await renderTwoEntries({ at: TWO_YEARS_AGO });
-    await pressButton('Last 12 months');
+    await pressButton('Dates: Last 12 months');
 
     await pickDate(client, /^First day/, new Date(2025, 0, 1));
     await pickDate(client, /^Last day/, new Date(2025, 0, 31));
@@ -214,7 +214,7 @@ describe('dates', () => {
 
   test('a last day before the first is refused', async () => {
     await renderTwoEntries();
-    await pressButton('Last 12 months');
+    await pressButton('Dates: Last 12 months');
 
     await pickDate(client, /^Last day/, new Date(2025, 0, 31));
 

@@ -1,7 +1,9 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { FilterBar } from '../../../components/FilterBar';
-import { FilterChip } from '../../../components/FilterChip';
+import { Icon } from '../../../components/Icon';
+import { DropdownChip } from '../../../components/records/RecordFilters';
 import { ListFilterSheet } from './ListFilterSheet';
 import { PeriodFilterSheet } from './PeriodFilterSheet';
 import { UserFilterSheet } from './UserFilterSheet';
@@ -21,6 +23,7 @@ const FILTERS = [
   { name: 'period', Sheet: PeriodFilterSheet, isApplied: ({ period }) => period.type !== 'all' },
   {
     name: 'warnings',
+    leading: <Icon name="alert-outline" size={16} color="warning" />,
     Sheet: WarningsFilterSheet,
     isApplied: ({ isFlagged, hasConflicts }) => isFlagged || hasConflicts,
   },
@@ -28,17 +31,18 @@ const FILTERS = [
 
 /** @param {{ selectionState: import('../hooks/useAuditSelection').AuditSelectionState }} props */
 export function TrailFilters({ selectionState: { selection, labels, updateSelection } }) {
+  const { t } = useTranslation();
   const [openFilterName, setOpenFilterName] = useState(null);
 
   return (
     <>
       <FilterBar helpTopic="audit.filters">
-        {FILTERS.map(({ name, isApplied }) => (
-          <FilterChip
+        {FILTERS.map(({ name, leading, isApplied }) => (
+          <DropdownChip
             key={name}
-            dropdown
-            label={labels[name]}
-            selected={isApplied(selection)}
+            label={t(`audit.filters.${name}`)}
+            valueLabel={isApplied(selection) && labels[name]}
+            leading={leading}
             onPress={() => setOpenFilterName(name)}
           />
         ))}
