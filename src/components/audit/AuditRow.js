@@ -34,7 +34,7 @@ export const AuditRow = memo(function AuditRow({ entry, hidesRecord, timeStyle =
         {...summarizeEntry(entry, description)}
         eventLabel={hidesRecord ? undefined : eventLabel}
       />
-      <AppText variant="bodySmall" color="textSecondary" numberOfLines={1}>
+      <AppText variant="bodySmall" color="textSecondary" numberOfLines={2}>
         {hidesRecord ? userName : `${typeName} · ${userName}`}
       </AppText>
       <EntryTags description={description} />

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -11,12 +12,12 @@ import { ChangeArrow } from './ChangeArrow';
 /** The space between the two value columns, which holds the arrow. */
 export const ARROW_COLUMN_WIDTH = 44;
 
-function ValueCell({ value, emphasized, struck }) {
+function ValueCell({ value, emphasized, struck, style }) {
   const { t } = useTranslation();
   const styles = useStyles();
 
   return (
-    <View style={styles.cell}>
+    <View style={[styles.cell, style]}>
       <AuditValue
         value={value}
         emphasized={emphasized}
@@ -35,11 +36,12 @@ function ValueCell({ value, emphasized, struck }) {
 }
 
 /**
- * One field of an entry: its old and new value side by side, and any conflict in words.
+ * One field of an entry: its old and new value, side by side where they fit, and any conflict in words.
  * @param {{ field: import('../../services/audit/describeEntry').DescribedField }} props
  */
 export function FieldChangeRow({ field: { label, oldValue, newValue, isApplied, conflictText } }) {
   const styles = useStyles();
+  const { columnCount } = useWindowLayout();
 
   return (
     <View accessible role="listitem" style={styles.row}>
@@ -47,7 +49,13 @@ export function FieldChangeRow({ field: { label, oldValue, newValue, isApplied, 
         {label}
       </AppText>
       <View style={styles.values}>
-        {oldValue && <ValueCell value={oldValue} emphasized={!newValue || !isApplied} />}
+        {oldValue && (
+          <ValueCell
+            value={oldValue}
+            emphasized={!newValue || !isApplied}
+            style={columnCount === 1 && styles.fullWidthCell}
+          />
+        )}
         {oldValue && newValue && (
           <ChangeArrow size={18} style={[styles.arrow, newValue.hex && styles.chipArrow]} />
         )}
@@ -67,8 +75,9 @@ export function FieldChangeRow({ field: { label, oldValue, newValue, isApplied, 
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   row: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  values: { flexDirection: 'row', alignItems: 'flex-start' },
+  values: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', rowGap: spacing.xs },
   cell: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
+  fullWidthCell: { minWidth: '100%' },
   arrow: { width: ARROW_COLUMN_WIDTH, paddingTop: 1, paddingLeft: spacing.xs },
   chipArrow: { paddingTop: 3 },
   conflict: {

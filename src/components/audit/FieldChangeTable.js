@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -16,11 +17,12 @@ import { ARROW_COLUMN_WIDTH, FieldChangeRow } from './FieldChangeRow';
 export function FieldChangeTable({ fields, columnTitles, outlined }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { columnCount } = useWindowLayout();
   const titles = columnTitles ?? [t('audit.entry.oldValue'), t('audit.entry.newValue')];
 
   return (
     <Card role="list" outlined={outlined} dividerInset={0}>
-      {fields.every((field) => field.oldValue && field.newValue) && (
+      {columnCount > 1 && fields.every((field) => field.oldValue && field.newValue) && (
         <View style={styles.header}>
           {titles.map((title) => (
             <AppText key={title} variant="label" style={styles.title}>

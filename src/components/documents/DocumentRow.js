@@ -28,6 +28,7 @@ export function DocumentRow({ record, compact, style, ...rowProps }) {
     <ListRow
       title={record.title}
       subtitle={summary}
+      numberOfLines={2}
       muted={record.deleted}
       leading={<FileThumbnail record={record} />}
       tag={

@@ -2,8 +2,10 @@ import { getFieldDefinition } from '../../entities';
 
 /** A create's summary has no field label, and these values mean nothing without one. */
 const LABEL_DEPENDENT_KINDS = ['integer', 'switch', 'fileKey'];
+const LABEL_DEPENDENT_ENTITY_TYPES = ['settings', 'document'];
 
 function findCreateField(entityType, { title, fields }) {
+  if (LABEL_DEPENDENT_ENTITY_TYPES.includes(entityType)) return undefined;
   return fields.find(({ name, newValue }) => {
     const kind = getFieldDefinition(entityType, name)?.kind;
     return !LABEL_DEPENDENT_KINDS.includes(kind) && !title.includes(newValue.text);

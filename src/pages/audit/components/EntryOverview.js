@@ -1,20 +1,25 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { EventIcon } from '../../../components/audit/EventIcon';
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
 import { useOpenEntryRecord } from '../hooks/useOpenEntryRecord';
 
+const LABEL_WIDTH = 84;
+
 function Fact({ label, value, note }) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const { columnCount } = useWindowLayout();
 
   return (
-    <View accessible style={styles.fact}>
-      <AppText color="textSecondary" style={styles.label}>
+    <View accessible style={columnCount > 1 && styles.inlineFact}>
+      <AppText color="textSecondary" style={[styles.label, { minWidth: LABEL_WIDTH * fontScale }]}>
         {label}
       </AppText>
       <View style={styles.value}>
@@ -73,7 +78,7 @@ export function EntryOverview({ entry, description }) {
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   facts: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  fact: { flexDirection: 'row' },
-  label: { minWidth: 76, paddingRight: spacing.sm },
-  value: { flex: 1 },
+  inlineFact: { flexDirection: 'row' },
+  label: { paddingRight: spacing.sm },
+  value: { flexShrink: 1 },
 }));

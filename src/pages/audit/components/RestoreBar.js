@@ -6,6 +6,7 @@ import { BottomBar } from '../../../components/BottomBar';
 import { Button } from '../../../components/Button';
 import { useRecordsQuery } from '../../../hooks/useRecords';
 import { useRestorePreview } from '../../../hooks/useRestorePreview';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { getRestoreDraft } from '../../../services/audit/restoreValues';
 
 /**
@@ -14,6 +15,7 @@ import { getRestoreDraft } from '../../../services/audit/restoreValues';
  */
 export function RestoreBar({ entry }) {
   const { t } = useTranslation();
+  const { isShort } = useWindowLayout();
   const draft = useRecordsQuery(useCallback((client) => getRestoreDraft(client, entry), [entry]));
   const preview = useRestorePreview(draft);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -22,10 +24,11 @@ export function RestoreBar({ entry }) {
   const subject = entry.action === 'delete' ? 'record' : 'values';
   const label = t(`audit.restore.actions.${subject}`);
   const isCurrent = preview.fields.length === 0;
+  const generalNote = isShort ? undefined : t('audit.restore.note');
 
   return (
     <>
-      <BottomBar note={t(isCurrent ? `audit.restore.current.${subject}` : 'audit.restore.note')}>
+      <BottomBar note={isCurrent ? t(`audit.restore.current.${subject}`) : generalNote}>
         <Button
           variant="tonal"
           icon="restore"

@@ -26,7 +26,7 @@ export function ContactCard({ customer, style }) {
         <ListRow
           title={t('customers.noDetails')}
           subtitle={t('customers.noDetailsMessage')}
-          numberOfLines={2}
+          numberOfLines={4}
           leading={<IconCircle icon="card-account-details-outline" />}
           chevron
           onPress={() => openEditor(customer)}

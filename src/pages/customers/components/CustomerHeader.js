@@ -7,6 +7,7 @@ import { ColorChip } from '../../../components/ColorChip';
 import { RecordIcon } from '../../../components/records/RecordIcon';
 import { useRecordNavigation } from '../../../hooks/useRecordNavigation';
 import { useRecordSummary } from '../../../hooks/useRecordSummary';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
 
 const MAX_HEADLINE_LENGTH = 36;
@@ -15,6 +16,7 @@ const MAX_HEADLINE_LENGTH = 36;
 export function CustomerHeader({ customer }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isNarrow } = useWindowLayout();
   const { openEditor } = useRecordNavigation();
   const { summary, color } = useRecordSummary(customer);
   const editAction = {
@@ -26,11 +28,11 @@ export function CustomerHeader({ customer }) {
   return (
     <AppHeader actions={[editAction]} helpTopic="customers.detail">
       <View style={styles.identity}>
-        <RecordIcon record={customer} hex={color?.hex} size={56} />
+        <RecordIcon record={customer} hex={color?.hex} size={isNarrow ? 44 : 56} />
         <View style={styles.texts}>
           <AppText
             role="heading"
-            variant={customer.name.length > MAX_HEADLINE_LENGTH ? 'title' : 'headline'}
+            variant={isNarrow || customer.name.length > MAX_HEADLINE_LENGTH ? 'title' : 'headline'}
             color="onHeader"
             numberOfLines={3}
           >

@@ -6,10 +6,11 @@ import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { useRecordNavigation } from '../../../hooks/useRecordNavigation';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
 
 /** With large text, three cards no longer fit side by side and wrap. */
-const MIN_CARD_WIDTH = 88;
+const MIN_CARD_WIDTH = 84;
 /** A count of more characters is set in smaller type, so that it fits its card. */
 const MAX_LARGE_COUNT_LENGTH = 5;
 
@@ -40,10 +41,14 @@ function MetricCard({ metric, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
+  const { isNarrow } = useWindowLayout();
   const isLarge = countText.length <= MAX_LARGE_COUNT_LENGTH;
+  const minWidth = MIN_CARD_WIDTH * fontScale;
+  // In a narrow window, equal widths would truncate the longest label.
+  const flexBasis = isNarrow ? 'auto' : minWidth;
 
   return (
-    <Card style={[styles.card, { flexBasis: MIN_CARD_WIDTH * fontScale }]}>
+    <Card style={[styles.card, { minWidth, flexBasis }]}>
       <Touchable
         aria-label={t('dashboard.countLabel', { label, countText, addedText })}
         feedback="highlight"

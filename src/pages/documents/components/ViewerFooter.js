@@ -6,6 +6,7 @@ import { Button } from '../../../components/Button';
 import { RecordRow } from '../../../components/records/RecordRow';
 import { useRecordNavigation } from '../../../hooks/useRecordNavigation';
 import { useRecord } from '../../../hooks/useRecords';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
 
 /**
@@ -18,6 +19,7 @@ import { createThemedStyles } from '../../../styles/createThemedStyles';
 export function ViewerFooter({ document, actions, canShare }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isNarrow } = useWindowLayout();
   const { openRecord } = useRecordNavigation();
   const customer = useRecord('customer', document.customerId);
 
@@ -36,10 +38,10 @@ export function ViewerFooter({ document, actions, canShare }) {
       <View style={styles.buttons}>
         <Button
           variant="tonal"
-          icon="paperclip"
+          icon={isNarrow ? undefined : 'paperclip'}
           label={t(customer ? 'documents.actions.move' : 'documents.actions.attach')}
           onPress={() => actions.openCustomerPicker(document)}
-          style={[styles.button, styles.customerButton]}
+          style={styles.button}
         />
         <Button
           icon="share-variant-outline"
@@ -60,7 +62,6 @@ const useStyles = createThemedStyles(({ radii, sizes, spacing }) => ({
     paddingVertical: 0,
     borderRadius: radii.field,
   },
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flexGrow: 1, paddingHorizontal: spacing.md },
-  customerButton: { flexShrink: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: spacing.md },
 }));
