@@ -82,7 +82,9 @@ test('another user does not get the kept changes', async () => {
   const session = await createSessionWithUnsyncedChangeInHarbor();
   await signOut(session);
 
-  await signInTestUser(session, { user: { id: 'user-marcus', email: 'marcus@harborpine.example' } });
+  await signInTestUser(session, {
+    user: { id: 'user-marcus', email: 'marcus@harborpine.example' },
+  });
 
   expect(await countUnsyncedItems(getOpenClient(session))).toBe(0);
 });
