@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
 import { RecordRow } from '../../../components/records/RecordRow';
 import { Tag } from '../../../components/Tag';
 import { Touchable } from '../../../components/Touchable';
@@ -12,81 +13,85 @@ import { findDefaultSettings } from '../../../services/colors/colorDefaults';
 import { formatUsageCount } from '../../../services/colors/colorUsage';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
 
-/** No slop at the top, where a tap is meant for the row. */
-const USAGE_HIT_SLOP = { bottom: 12, left: 8, right: 8 };
-
 /** Gives every row the result of one `useUsageCounts` call. */
 export const UsageCountsContext = createContext(null);
 
-/** A `RecordRow` with the color's hex, usage link and default badges. It takes the same props. */
-export function ColorRow({ record, accessibilityActions, onAccessibilityAction, ...rowProps }) {
+/** A `RecordRow` with the color's hex, default badges and usage link. It takes the same props. */
+export function ColorRow({ record, ...rowProps }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { openReferrers } = useRecordNavigation();
   const usageCount = useContext(UsageCountsContext).get(record.id);
   const defaultSettings = findDefaultSettings(useSettings(), record.id);
-  // A screen reader treats the row as one element, so the link is also one of its actions.
-  const usageActions =
-    usageCount !== undefined ? [{ name: 'showUses', label: t('records.referrers.title') }] : [];
+  const isUsed = usageCount !== undefined;
+  const usageText = formatUsageCount(usageCount, t);
 
   return (
     <RecordRow
       {...rowProps}
       record={record}
-      accessibilityActions={[...usageActions, ...accessibilityActions]}
-      onAccessibilityAction={(event) =>
-        event.nativeEvent.actionName === 'showUses'
-          ? openReferrers(record)
-          : onAccessibilityAction(event)
-      }
       subtitle={
         <View style={styles.details}>
-          <AppText variant="bodySmall" color="textSecondary" tabular style={styles.hex}>
+          <AppText variant="bodySmall" color="textSecondary" tabular>
             {record.hex}
           </AppText>
-          <UsageLink count={usageCount} onPress={() => openReferrers(record)} />
+          {defaultSettings.map((settingName) => (
+            <Tag
+              key={settingName}
+              icon={record.active ? 'star' : 'star-off'}
+              tone={record.active ? 'primary' : 'neutral'}
+              label={t(`colors.defaultBadges.${settingName}`)}
+            />
+          ))}
         </View>
       }
       trailing={
-        defaultSettings.length > 0 && (
-          <View style={styles.badges}>
-            {defaultSettings.map((settingName) => (
-              <Tag
-                key={settingName}
-                icon={record.active ? 'star' : 'star-off'}
-                tone={record.active ? 'primary' : 'neutral'}
-                label={t(`colors.defaultBadges.${settingName}`)}
-              />
-            ))}
-          </View>
+        !isUsed && (
+          <AppText variant="bodySmall" color="textSecondary">
+            {usageText}
+          </AppText>
         )
       }
+      control={isUsed && <UsageLink color={record} text={usageText} />}
     />
   );
 }
 
-function UsageLink({ count, onPress }) {
+function UsageLink({ color, text }) {
   const { t } = useTranslation();
-  const text = formatUsageCount(count, t);
+  const styles = useStyles();
+  const { openReferrers } = useRecordNavigation();
 
-  if (count === undefined) {
-    return (
-      <AppText variant="bodySmall" color="textSecondary">
-        {text}
-      </AppText>
-    );
-  }
   return (
-    <Touchable role="link" hitSlop={USAGE_HIT_SLOP} onPress={onPress}>
-      <AppText variant="bodySmall" weight="medium" color="primary">
+    <Touchable
+      role="link"
+      aria-label={t('common.labelWithValue', { label: color.name, value: text })}
+      feedback="highlight"
+      onPress={() => openReferrers(color)}
+      style={styles.link}
+    >
+      <AppText variant="bodySmall" weight="medium" color="primary" style={styles.linkText}>
         {text}
       </AppText>
+      <Icon name="chevron-right" size={16} color="primary" />
     </Touchable>
   );
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  hex: { minWidth: 68 },
-  badges: { maxWidth: '100%', alignItems: 'flex-end', gap: spacing.xs },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+    rowGap: 2,
+  },
+  link: {
+    maxWidth: '35%',
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.sm,
+    paddingRight: 10,
+  },
+  linkText: { flexShrink: 1 },
 }));
