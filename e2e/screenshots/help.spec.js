@@ -20,6 +20,9 @@ test('Help screen', async ({ account, openDevice }) => {
   const { page } = await openDevice({ account });
   const searchField = page.getByRole('searchbox', { name: 'Search help' });
 
+  await getButton(page, 'Help: Home').tap();
+  await capture(page, 'help-sheet-home');
+
   await getButton(page, 'Browse all help').tap();
   await capture(page, 'help-areas');
 

@@ -14,6 +14,20 @@ import { findTopicRoute } from './topics/topicRoutes';
 import { getTopic } from './topics/topics';
 import { TopicBody } from './components/TopicBody';
 
+/** Only Home and Help have a link. Elsewhere it would lead away from the user's work. */
+function getFooterLink({ routeName, topicId, routes }, context) {
+  const { t } = context;
+  if (routeName === 'Home') {
+    return {
+      label: t('home.browseHelp'),
+      icon: 'book-open-page-variant-outline',
+      route: { name: 'Help' },
+    };
+  }
+  const route = routeName === 'Help' && findTopicRoute(topicId, routes, context);
+  return route ? { label: t('help.goToScreen'), icon: 'arrow-right', route } : null;
+}
+
 /**
  * Shows the topic opened through `useHelp`, and the topics reached from it.
  * @param {{ routes: import('../../navigation/routes').RouteDefinition[] }} props
@@ -21,7 +35,7 @@ import { TopicBody } from './components/TopicBody';
 export function HelpSheet({ routes }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const isOnHelpScreen = useRoute().name === 'Help';
+  const routeName = useRoute().name;
   const context = useFormatContext();
   const { t } = context;
   const { openTopicId, closeHelp } = useHelp();
@@ -40,10 +54,9 @@ export function HelpSheet({ routes }) {
   if (!topic) return <BottomSheet visible={false} onDismiss={closeSheet} />;
 
   const group = getTopicGroup(topicId);
-  // Elsewhere the link would lead away from the form that the user is filling in.
-  const route = isOnHelpScreen && findTopicRoute(topicId, routes, context);
+  const link = getFooterLink({ routeName, topicId, routes }, context);
 
-  const openScreen = () => {
+  const openScreen = (route) => {
     closeSheet();
     navigation.navigate(route.name, route.params, { pop: route.name === 'Home' });
   };
@@ -68,7 +81,9 @@ export function HelpSheet({ routes }) {
         )
       }
       footer={
-        route && <Button label={t('help.goToScreen')} icon="arrow-right" onPress={openScreen} />
+        link && (
+          <Button label={link.label} icon={link.icon} onPress={() => openScreen(link.route)} />
+        )
       }
       onDismiss={closeSheet}
     >

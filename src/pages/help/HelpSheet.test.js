@@ -88,3 +88,12 @@ test('outside the Help screen, a topic has no link that leaves the screen', asyn
 
   expect(screen.queryByRole('button', { name: 'Go to screen' })).toBeNull();
 });
+
+test('the sheet on Home opens the Help screen', async () => {
+  const { navigation } = renderScreen('Home', { client: await createTestWorkspace() });
+  await pressButton('Help: Home');
+
+  await pressButton('Browse all help');
+
+  expect(navigation.getCurrentRoute().name).toBe('Help');
+});

@@ -57,6 +57,7 @@ export function HomeTiles() {
           leading={<IconCircle icon="book-open-page-variant-outline" size={36} />}
           title={t('home.browseHelp')}
           subtitle={t('home.browseHelpDescription')}
+          numberOfLines={2}
           chevron
           onPress={() => navigation.navigate('Help')}
           style={styles.helpRow}

@@ -5,6 +5,6 @@ export const useHomeStyles = createThemedStyles(({ spacing }) => ({
   invitations: { marginBottom: spacing.lg },
   primaryTiles: { gap: spacing.sm },
   primaryRow: { flexDirection: 'row', gap: spacing.sm },
-  help: { marginTop: spacing.xxl + spacing.md },
+  help: { marginTop: spacing.sm },
   helpRow: { gap: 10, paddingLeft: spacing.md },
 }));
