@@ -82,6 +82,6 @@ const useStyles = createThemedStyles(({ colors, radii, shadows }) => ({
     backgroundColor: colors.inverseSurface,
     boxShadow: shadows.fab,
   },
-  message: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: 14 },
+  message: { flex: 1, paddingHorizontal: spacing.lg, marginVertical: 14 },
   action: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.lg },
 }));

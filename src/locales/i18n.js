@@ -6,6 +6,16 @@ import { DEFAULT_LANGUAGE, LOCALES } from './index';
 /** The i18next namespace of help topics. UI text is in the default namespace. */
 export const TOPICS_NAMESPACE = 'topics';
 
+const MAX_INLINE_NAME_LENGTH = 32;
+
+/** The `{{name, truncate}}` format, which keeps a long name from displacing the rest of its text. */
+function truncateName(name = '') {
+  const characters = [...name];
+  if (characters.length <= MAX_INLINE_NAME_LENGTH) return name;
+  const prefix = characters.slice(0, MAX_INLINE_NAME_LENGTH - 1).join('');
+  return `${prefix.trimEnd()}…`;
+}
+
 /**
  * Creates an initialized i18next instance with every registered language.
  * @param {string} language
@@ -26,6 +36,7 @@ export function createI18n(language) {
       ]),
     ),
   });
+  i18n.services.formatter.add('truncate', truncateName);
   return i18n;
 }
 

@@ -4,7 +4,7 @@ jest.mock('./index', () => ({
   DEFAULT_LANGUAGE: 'en',
   LOCALES: {
     en: {
-      texts: { greeting: 'Hello {{name}}' },
+      texts: { greeting: 'Hello {{name}}', saved: '{{name, truncate}} saved' },
       topicFiles: [
         { settings: { mode: { title: 'Mode' } } },
         { settings: { language: { title: 'Language' } } },
@@ -39,4 +39,11 @@ test('topics with one prefix may be in several files', () => {
     'Mode',
     'Language',
   ]);
+});
+
+test.each([
+  ['Northwind Bakery', 'Northwind Bakery saved'],
+  ['Bakery of the Greater Penobscot Bay Cooperative', 'Bakery of the Greater Penobscot… saved'],
+])('the truncate format turns %j into %j', (name, expectedText) => {
+  expect(createTranslator('en')('saved', { name })).toBe(expectedText);
 });

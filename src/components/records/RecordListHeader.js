@@ -61,6 +61,7 @@ export function RecordListHeader({ list, menuActions, isSearchable }) {
       <ActionSheet
         visible={isMenuOpen}
         title={title}
+        subtitle={list.totalCount > 0 && t('records.rowHint')}
         actions={menuActions}
         onDismiss={() => setIsMenuOpen(false)}
       />

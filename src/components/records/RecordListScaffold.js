@@ -8,6 +8,7 @@ import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useRecordsQuery } from '../../hooks/useRecords';
 import { listRecords } from '../../services/queryRecords';
 import { createThemedStyles } from '../../styles/createThemedStyles';
+import { AppText } from '../AppText';
 import { CardList } from '../CardList';
 import { Fab } from '../Fab';
 import { FilterBar } from '../FilterBar';
@@ -63,6 +64,7 @@ export function RecordListScaffold({
   const hasAnyRecord = useHasAnyRecord(list);
   const [menuRecord, setMenuRecord] = useState(null);
   const addRecord = onAdd ?? (() => openNewRecord(list.entityType));
+  const hasRowHint = list.records.length > 0 && list.filters.status !== 'deleted';
   const sortLabel = t(list.sortOrder.labelKey);
 
   return (
@@ -100,6 +102,18 @@ export function RecordListScaffold({
             onOpenMenu={setMenuRecord}
           />
         )}
+        ListFooterComponent={
+          hasRowHint ? (
+            <AppText
+              variant="bodySmall"
+              color="textSecondary"
+              align="center"
+              style={styles.rowHint}
+            >
+              {t('records.rowHint')}
+            </AppText>
+          ) : null
+        }
         ListEmptyComponent={
           list.isLoaded ? (
             <RecordListEmptyState
@@ -129,4 +143,5 @@ export function RecordListScaffold({
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   loadingWithoutFilters: { marginTop: spacing.lg },
+  rowHint: { padding: spacing.md },
 }));
