@@ -4,22 +4,26 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useWindowLayout } from '../hooks/useWindowLayout';
 import { createThemedStyles } from '../styles/createThemedStyles';
 import { useTheme } from '../styles/useTheme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { ContentColumn } from './ContentColumn';
+import { FittedText } from './FittedText';
 import { HelpButton } from './HelpButton';
 import { IconButton } from './IconButton';
 
 const NAVIGATION_ICONS = { back: 'arrow-left', close: 'close' };
+/** A longer top-level title does not fit beside its accessory as a headline. */
+const MAX_HEADLINE_LENGTH = 14;
 
 /**
  * The gradient header of a screen.
  * @param {object} props
  * @param {string} [props.title]
  * @param {string} [props.subtitle]
- * @param {'back' | 'close' | 'none'} [props.navigationIcon] With `none`, the title is a headline.
+ * @param {'back' | 'close' | 'none'} [props.navigationIcon] With `none`, a short title is a headline.
  * @param {() => void} [props.onBack] Replaces `navigation.goBack`.
  * @param {{ icon: string, label: string, onPress: () => void }[]} [props.actions] Icon buttons.
  * @param {import('react').ReactNode} [props.accessory] Shown after the title, such as a badge.
@@ -41,7 +45,8 @@ export function AppHeader({
   children,
 }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, sizes } = useTheme();
+  const { isSmallPhone } = useWindowLayout();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
@@ -56,7 +61,7 @@ export function AppHeader({
   return (
     <LinearGradient {...gradient} style={[styles.header, { paddingTop: insets.top }]}>
       <ContentColumn>
-        <View style={styles.row}>
+        <View style={[styles.row, isSmallPhone && !button && styles.rowToEdge]}>
           {!isTopLevel && (
             <IconButton
               icon={NAVIGATION_ICONS[navigationIcon]}
@@ -66,18 +71,14 @@ export function AppHeader({
             />
           )}
           <View style={[styles.titles, isTopLevel && styles.topLevelTitles]}>
-            {Boolean(title) && (
-              <AppText
-                role="heading"
-                variant={isTopLevel ? 'headline' : 'title'}
-                color="onHeader"
-                numberOfLines={isTopLevel ? 1 : 2}
-              >
-                {title}
-              </AppText>
-            )}
+            {Boolean(title) && <HeaderTitle title={title} isTopLevel={isTopLevel} />}
             {Boolean(subtitle) && (
-              <AppText variant="caption" color="onHeaderSecondary" numberOfLines={1}>
+              <AppText
+                variant="caption"
+                color="onHeaderSecondary"
+                numberOfLines={1}
+                maxFontSizeMultiplier={sizes.maxHeaderFontScale}
+              >
                 {subtitle}
               </AppText>
             )}
@@ -96,6 +97,26 @@ export function AppHeader({
   );
 }
 
+function HeaderTitle({ title, isTopLevel }) {
+  const { sizes } = useTheme();
+  const styles = useStyles();
+  const { isSmallPhone, isNarrow } = useWindowLayout();
+  const isHeadline = isTopLevel && !isNarrow && title.length <= MAX_HEADLINE_LENGTH;
+
+  return (
+    <FittedText
+      role="heading"
+      variant={isHeadline ? 'headline' : 'title'}
+      color="onHeader"
+      numberOfLines={2}
+      maxFontSizeMultiplier={sizes.maxHeaderFontScale}
+      style={isSmallPhone && !isTopLevel && styles.smallTitle}
+    >
+      {title}
+    </FittedText>
+  );
+}
+
 const useStyles = createThemedStyles(({ radii, sizes, spacing }) => ({
   // zIndex lets a banner that follows the header extend behind its rounded corners.
   header: {
@@ -111,7 +132,9 @@ const useStyles = createThemedStyles(({ radii, sizes, spacing }) => ({
     paddingRight: spacing.lg,
     paddingBottom: spacing.xs,
   },
+  rowToEdge: { paddingRight: spacing.xs },
   titles: { flex: 1 },
+  smallTitle: { fontSize: 16, lineHeight: 21 },
   topLevelTitles: { paddingLeft: spacing.md, paddingRight: spacing.sm },
   button: { maxWidth: '40%' },
   content: { paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },

@@ -11,6 +11,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useBottomPadding } from '../hooks/useBottomPadding';
+import { useScrollOverflow } from '../hooks/useScrollOverflow';
 import { createThemedStyles } from '../styles/createThemedStyles';
 import { durations, sizes, spacing } from '../styles/tokens';
 import { AnimatedModal, useModalProgress } from './AnimatedModal';
@@ -82,6 +83,7 @@ function SheetPanel({ scrollable = true, tall, contentKey, footer, children, ...
   const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
   const { dragGesture, dragOffset } = useDragToDismiss(headerProps.onDismiss);
   const panelHeight = useSharedValue(maxHeight);
+  const { hasOverflow, scrollViewProps } = useScrollOverflow('y');
 
   const animatedStyle = useAnimatedStyle(() => ({
     paddingBottom:
@@ -107,6 +109,7 @@ function SheetPanel({ scrollable = true, tall, contentKey, footer, children, ...
         {scrollable ? (
           <ScrollView
             key={contentKey}
+            {...scrollViewProps}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             persistentScrollbar
@@ -122,7 +125,7 @@ function SheetPanel({ scrollable = true, tall, contentKey, footer, children, ...
         )}
         <ScrollFade color="surface" size={spacing.sm} />
       </View>
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && <View style={[styles.footer, hasOverflow && styles.dividedFooter]}>{footer}</View>}
     </Animated.View>
   );
 }
@@ -136,5 +139,12 @@ const useStyles = createThemedStyles(({ colors, radii, shadows }) => ({
   },
   body: { flexGrow: 1, flexShrink: 1 },
   scrollContent: { paddingHorizontal: spacing.xl },
-  footer: { gap: spacing.xs, paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.transparent,
+  },
+  dividedFooter: { borderTopColor: colors.divider },
 }));

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { useHelp } from '../hooks/useHelp';
+import { useWindowLayout } from '../hooks/useWindowLayout';
 import { createThemedStyles } from '../styles/createThemedStyles';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -34,15 +35,18 @@ export function EmptyState({
   compact,
 }) {
   const styles = useStyles();
+  const { isShort } = useWindowLayout();
 
   return (
     <View style={styles.container}>
-      {compact ? (
+      {compact || isShort ? (
         <IconCircle icon={icon} tint={tint} tone={tone} size={48} />
       ) : (
         <StateIllustration icon={icon} tint={tint} tone={tone} />
       )}
-      <View style={[styles.texts, compact && styles.compactTexts]}>
+      <View
+        style={[styles.texts, isShort && styles.textsBelowIcon, compact && styles.compactTexts]}
+      >
         <AppText role="heading" variant={compact ? 'rowTitle' : 'headline'} align="center">
           {title}
         </AppText>
@@ -79,7 +83,8 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     paddingVertical: spacing.xxl,
   },
   texts: { width: '100%', maxWidth: 326, gap: spacing.sm, marginTop: 28 },
+  textsBelowIcon: { marginTop: spacing.md },
   compactTexts: { gap: spacing.xs, marginTop: spacing.md },
-  actions: { maxWidth: '100%', alignItems: 'center', gap: spacing.sm, marginTop: spacing.xxl },
+  actions: { maxWidth: '100%', gap: spacing.sm, marginTop: spacing.xxl },
   compactActions: { marginTop: spacing.md },
 }));

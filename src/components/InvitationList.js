@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAccountRefresh } from '../hooks/useAccountRefresh';
 import { useSessionState } from '../hooks/useSession';
+import { useWindowLayout } from '../hooks/useWindowLayout';
 import { createThemedStyles } from '../styles/createThemedStyles';
 import { sizes } from '../styles/tokens';
 import { AcceptInvitationSheet } from './AcceptInvitationSheet';
@@ -16,8 +17,6 @@ import { ListRow } from './ListRow';
  * @param {{ style?: object }} props
  */
 export function InvitationList({ style }) {
-  const { t } = useTranslation();
-  const styles = useStyles();
   const invitations = useSessionState((state) => state.invitations);
   const [selectedInvitation, setSelectedInvitation] = useState(null);
   useAccountRefresh();
@@ -27,21 +26,10 @@ export function InvitationList({ style }) {
     <>
       <Card dividerInset={sizes.rowDividerInset} style={style}>
         {invitations.map((invitation) => (
-          <ListRow
+          <InvitationRow
             key={invitation.id}
-            leading={<IconCircle icon="email-open-outline" />}
-            title={invitation.workspaceName}
-            subtitle={t(`auth.invitations.invitedAs.${invitation.role}`, invitation)}
-            numberOfLines={3}
-            control={
-              <Button
-                compact
-                label={t('auth.invitations.accept')}
-                accessibilityHint={invitation.workspaceName}
-                onPress={() => setSelectedInvitation(invitation)}
-                style={styles.button}
-              />
-            }
+            invitation={invitation}
+            onAccept={() => setSelectedInvitation(invitation)}
           />
         ))}
       </Card>
@@ -53,6 +41,34 @@ export function InvitationList({ style }) {
   );
 }
 
+function InvitationRow({ invitation, onAccept }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { isNarrow } = useWindowLayout();
+  const button = (
+    <Button
+      compact
+      label={t('auth.invitations.accept')}
+      accessibilityHint={invitation.workspaceName}
+      onPress={onAccept}
+      style={isNarrow ? styles.stackedButton : styles.button}
+    />
+  );
+
+  return (
+    <ListRow
+      leading={<IconCircle icon="email-open-outline" />}
+      title={invitation.workspaceName}
+      subtitle={t(`auth.invitations.invitedAs.${invitation.role}`, invitation)}
+      numberOfLines={3}
+      control={!isNarrow && button}
+    >
+      {isNarrow && button}
+    </ListRow>
+  );
+}
+
 const useStyles = createThemedStyles(({ spacing }) => ({
   button: { marginLeft: spacing.md, marginRight: spacing.lg },
+  stackedButton: { alignSelf: 'flex-start', marginVertical: 6 },
 }));

@@ -1,6 +1,7 @@
 import { isValidElement } from 'react';
 import { View } from 'react-native';
 
+import { useWindowLayout } from '../hooks/useWindowLayout';
 import { createThemedStyles } from '../styles/createThemedStyles';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -14,6 +15,7 @@ import { Touchable } from './Touchable';
  * @param {import('react').ReactNode} [props.leading] An `Avatar`, `IconCircle` or `Swatch`.
  * @param {import('react').ReactNode} [props.tag] Shown directly after the title.
  * @param {import('react').ReactNode} [props.trailing] Non-interactive content, such as a chip.
+ *   With large text it moves below the subtitle.
  * @param {import('react').ReactNode} [props.control] A separate target, such as an `IconButton`.
  * @param {boolean} [props.chevron]
  * @param {boolean} [props.muted] Secondary title color, for an inactive record.
@@ -37,6 +39,7 @@ export function ListRow({
   ...rootProps
 }) {
   const styles = useStyles();
+  const isStacked = useWindowLayout().columnCount === 1;
   const Root = onPress ? Touchable : View;
   const pressProps = onPress && { onPress, feedback: 'highlight' };
 
@@ -67,9 +70,10 @@ export function ListRow({
                   {subtitle}
                 </AppText>
               )}
+          {trailing && isStacked && <View style={styles.stackedTrailing}>{trailing}</View>}
           {children}
         </View>
-        {trailing && <View style={styles.trailing}>{trailing}</View>}
+        {trailing && !isStacked && <View style={styles.trailing}>{trailing}</View>}
         {chevron && <Icon name="chevron-right" color="outline" style={styles.chevron} />}
       </Root>
       {control}
@@ -99,5 +103,6 @@ const useStyles = createThemedStyles(({ spacing }) => ({
   },
   title: { flexShrink: 1 },
   trailing: { maxWidth: '42%', alignItems: 'flex-end' },
+  stackedTrailing: { alignItems: 'flex-start' },
   chevron: { marginHorizontal: -6 },
 }));

@@ -1,8 +1,9 @@
 import { useLayoutEffect, useRef } from 'react';
 
 import { useAdapters } from '../hooks/useAdapters';
-import { durations } from '../styles/tokens';
-import { AppText } from './AppText';
+import { useWindowLayout } from '../hooks/useWindowLayout';
+import { durations, sizes } from '../styles/tokens';
+import { FittedText } from './FittedText';
 
 /**
  * The heading of a sheet or dialog. It takes screen-reader focus once the modal has animated in,
@@ -11,6 +12,7 @@ import { AppText } from './AppText';
  */
 export function ModalTitle({ title }) {
   const { screenReader } = useAdapters();
+  const { isSmallPhone } = useWindowLayout();
   const titleRef = useRef(null);
 
   // A layout effect, so that the timer is cleared in the same commit that detaches `titleRef`.
@@ -20,8 +22,15 @@ export function ModalTitle({ title }) {
   }, [screenReader, title]);
 
   return (
-    <AppText ref={titleRef} role="heading" variant="headline" numberOfLines={3}>
+    <FittedText
+      ref={titleRef}
+      role="heading"
+      variant={isSmallPhone ? 'title' : 'headline'}
+      weight="bold"
+      numberOfLines={3}
+      maxFontSizeMultiplier={sizes.maxHeaderFontScale}
+    >
       {title}
-    </AppText>
+    </FittedText>
   );
 }

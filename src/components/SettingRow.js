@@ -1,13 +1,16 @@
 import { View } from 'react-native';
 
+import { useWindowLayout } from '../hooks/useWindowLayout';
 import { createThemedStyles } from '../styles/createThemedStyles';
 import { AppText } from './AppText';
+import { FittedText } from './FittedText';
 import { HelpButton } from './HelpButton';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 /**
- * A label with its current value, which is blue when a tap changes it. Other props go to the row.
+ * A label with its current value, which is blue when a tap changes it. With large text the value
+ * moves below the label. Other props go to the row.
  * @param {object} props
  * @param {string} props.label
  * @param {string} [props.description] A second line below the label.
@@ -32,6 +35,7 @@ export function SettingRow({
   ...rowProps
 }) {
   const styles = useStyles();
+  const isStacked = useWindowLayout().columnCount === 1;
   const isPressable = Boolean(onPress) && !locked;
   const Row = isPressable ? Touchable : View;
   const pressProps = isPressable ? { onPress, feedback: 'highlight' } : { accessible: true };
@@ -40,30 +44,32 @@ export function SettingRow({
   return (
     <View style={styles.container}>
       <Row {...pressProps} {...rowProps} style={[styles.row, helpTopic && styles.rowBeforeHelp]}>
-        <View style={styles.labels}>
-          <AppText weight="medium">{label}</AppText>
-          {Boolean(description) && (
-            <AppText variant="bodySmall" color="textSecondary">
-              {description}
-            </AppText>
-          )}
+        <View style={isStacked ? styles.stackedContent : styles.content}>
+          <View style={!isStacked && styles.labels}>
+            <FittedText weight="medium">{label}</FittedText>
+            {Boolean(description) && (
+              <AppText variant="bodySmall" color="textSecondary">
+                {description}
+              </AppText>
+            )}
+          </View>
+          <View style={[styles.values, !isStacked && styles.inlineValues]}>
+            {locked && <Icon name="lock-outline" size={15} />}
+            {Boolean(value) && (
+              <AppText
+                align={isStacked ? 'left' : 'right'}
+                color={valueColor ?? (isValueEditable ? 'primary' : 'textSecondary')}
+                weight={isValueEditable ? 'medium' : 'regular'}
+                numberOfLines={2}
+                style={styles.value}
+              >
+                {value}
+              </AppText>
+            )}
+            {trailing}
+          </View>
         </View>
-        <View style={styles.values}>
-          {locked && <Icon name="lock-outline" size={15} />}
-          {Boolean(value) && (
-            <AppText
-              align="right"
-              color={valueColor ?? (isValueEditable ? 'primary' : 'textSecondary')}
-              weight={isValueEditable ? 'medium' : 'regular'}
-              numberOfLines={2}
-              style={styles.value}
-            >
-              {value}
-            </AppText>
-          )}
-          {trailing}
-          {chevron && <Icon name="chevron-right" color="outline" style={styles.chevron} />}
-        </View>
+        {chevron && <Icon name="chevron-right" color="outline" style={styles.chevron} />}
       </Row>
       {helpTopic && <HelpButton topic={helpTopic} />}
     </View>
@@ -77,13 +83,16 @@ const useStyles = createThemedStyles(({ sizes, spacing }) => ({
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    gap: 6,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
   rowBeforeHelp: { paddingRight: 0 },
+  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  stackedContent: { flex: 1, gap: 2 },
   labels: { flex: 1 },
-  values: { maxWidth: '58%', flexDirection: 'row', alignItems: 'center', gap: 6 },
+  values: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  inlineValues: { maxWidth: '58%' },
   value: { flexShrink: 1 },
   chevron: { marginRight: -6 },
 }));

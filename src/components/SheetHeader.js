@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createThemedStyles } from '../styles/createThemedStyles';
+import { sizes } from '../styles/tokens';
 import { AppText } from './AppText';
 import { HelpButton } from './HelpButton';
 import { IconButton } from './IconButton';
@@ -28,14 +29,22 @@ export function SheetHeader({
         {leading && <View style={styles.leading}>{leading}</View>}
         <View style={styles.titles}>
           {Boolean(overline) && (
-            <AppText variant="caption" color="textSecondary">
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              maxFontSizeMultiplier={sizes.maxHeaderFontScale}
+            >
               {overline}
             </AppText>
           )}
           <ModalTitle title={title} />
           {isValidElement(subtitle)
             ? subtitle
-            : Boolean(subtitle) && <AppText color="textSecondary">{subtitle}</AppText>}
+            : Boolean(subtitle) && (
+                <AppText color="textSecondary" maxFontSizeMultiplier={sizes.maxHeaderFontScale}>
+                  {subtitle}
+                </AppText>
+              )}
         </View>
         {helpTopic && <HelpButton topic={helpTopic} />}
         {closeButton && (

@@ -122,6 +122,8 @@ export const sizes = {
   headerHeight: 60,
   maxContentWidth: 680,
   maxFontScale: 2,
+  /** For titles that share a row with buttons and never scroll away. */
+  maxHeaderFontScale: 1.5,
   scrollFadeHeight: 44,
   /** Left inset of a divider between rows that have an avatar. */
   rowDividerInset: 68,

@@ -1,14 +1,18 @@
-import { FlatList, Keyboard, View } from 'react-native';
+import { FlatList, Keyboard, useWindowDimensions, View } from 'react-native';
 
-import { AppText } from '../AppText';
+import { FittedText } from '../FittedText';
 import { Icon } from '../Icon';
 import { Swatch } from '../Swatch';
 import { Touchable } from '../Touchable';
 import { useAdapters } from '../../hooks/useAdapters';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 
-const COLUMN_COUNT = 4;
+const MAX_COLUMN_COUNT = 4;
+/** At the default text size. Larger text gets fewer columns. */
+const MIN_COLUMN_WIDTH = 80;
 const ROW_HEIGHT = 92;
+/** Room for a second line in the last row's labels. */
+const LAST_ROW_EXTRA_HEIGHT = 12;
 const SWATCH_SIZE = 48;
 
 /**
@@ -32,16 +36,21 @@ const SWATCH_SIZE = 48;
  */
 export function ColorGrid({ tiles, reservedTileCount = tiles.length, ...listProps }) {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const columnCount = Math.min(Math.ceil(width / fontScale / MIN_COLUMN_WIDTH), MAX_COLUMN_COUNT);
+  const rowCount = Math.ceil(reservedTileCount / columnCount);
 
   return (
     <FlatList
+      // `numColumns` cannot change on a mounted list.
+      key={columnCount}
       {...listProps}
       data={tiles}
-      numColumns={COLUMN_COUNT}
+      numColumns={columnCount}
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
-      renderItem={({ item }) => <ColorTile {...item} />}
-      style={{ height: Math.ceil(reservedTileCount / COLUMN_COUNT) * ROW_HEIGHT }}
+      renderItem={({ item }) => <ColorTile {...item} width={`${100 / columnCount}%`} />}
+      style={{ height: rowCount * ROW_HEIGHT + LAST_ROW_EXTRA_HEIGHT }}
       contentContainerStyle={styles.grid}
     />
   );
@@ -55,6 +64,7 @@ function ColorTile({
   icon,
   labelIcon,
   isChecked,
+  width,
   onPress,
 }) {
   const styles = useStyles();
@@ -73,7 +83,7 @@ function ColorTile({
       aria-label={accessibilityLabel}
       aria-checked={isChecked}
       onPress={pressTile}
-      style={styles.tile}
+      style={[styles.tile, { width }]}
     >
       {hex ? (
         <Swatch hex={hex} size={SWATCH_SIZE} selected={isChecked} />
@@ -84,7 +94,7 @@ function ColorTile({
       )}
       <View style={styles.labelRow}>
         {labelIcon && <Icon name={labelIcon} size={13} color={isChecked ? 'primary' : undefined} />}
-        <AppText
+        <FittedText
           variant="bodySmall"
           weight={isChecked ? 'semibold' : 'medium'}
           color={isHighlighted ? 'primary' : 'textPrimary'}
@@ -93,7 +103,7 @@ function ColorTile({
           style={styles.label}
         >
           {label}
-        </AppText>
+        </FittedText>
       </View>
     </Touchable>
   );
@@ -102,7 +112,6 @@ function ColorTile({
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
   grid: { paddingHorizontal: spacing.xl },
   tile: {
-    width: `${100 / COLUMN_COUNT}%`,
     minHeight: ROW_HEIGHT,
     alignItems: 'center',
     gap: 6,

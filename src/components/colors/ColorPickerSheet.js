@@ -11,6 +11,7 @@ import { Icon } from '../Icon';
 import { RecordRow } from '../records/RecordRow';
 import { getRecordLabel } from '../../entities';
 import { useRecord } from '../../hooks/useRecords';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { useWorkspaceClient } from '../../hooks/useWorkspaceClient';
 import { getRecordColor } from '../../services/recordColor';
 import { createThemedStyles } from '../../styles/createThemedStyles';
@@ -63,8 +64,10 @@ function PickerContent({ value, defaultId, draftRecord, onSelect, onCreate, onDi
   const styles = useStyles();
   const [selectedId, setSelectedId] = useState(value);
   const selectedColor = useRecord('color', selectedId);
-  // Above the keyboard there is room for the search results or the preview, but not for both.
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const { columnCount } = useWindowLayout();
+  // Above the keyboard, or with large text, there is room for the colors or the preview, not both.
+  const hasRoomForPreview = !isKeyboardVisible && columnCount > 1;
 
   const confirmSelection = () => {
     onDismiss();
@@ -73,7 +76,7 @@ function PickerContent({ value, defaultId, draftRecord, onSelect, onCreate, onDi
 
   return (
     <>
-      {draftRecord && !isKeyboardVisible && (
+      {draftRecord && hasRoomForPreview && (
         <RowPreview record={{ ...draftRecord, colorId: selectedId }} />
       )}
       <ColorChooser

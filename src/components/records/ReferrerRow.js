@@ -28,17 +28,21 @@ export function ReferrerRow({ reference: { record, fieldName }, onOpen }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const color = getRecordColor(useWorkspaceClient(), record);
+  const label = getRecordLabel(record);
   const canOpen = hasRecordScreen(record);
 
   return (
     <ListRow
-      title={getRecordLabel(record) || getFieldLabel(record.entityType, fieldName, t)}
+      title={label || getFieldLabel(record.entityType, fieldName, t)}
       leading={<RecordIcon record={record} hex={color?.hex} size={32} />}
+      numberOfLines={2}
       muted={!record.active}
       trailing={
-        <AppText variant="bodySmall" color="textSecondary" numberOfLines={1}>
-          {record.code ?? getEntityName(record.entityType, t)}
-        </AppText>
+        Boolean(label) && (
+          <AppText variant="bodySmall" color="textSecondary" numberOfLines={1}>
+            {record.code ?? getEntityName(record.entityType, t)}
+          </AppText>
+        )
       }
       chevron={canOpen}
       onPress={canOpen ? () => onOpen(record) : undefined}

@@ -75,6 +75,7 @@ function ShareRow({ icon, title, subtitle, share }) {
       leading={<IconCircle icon={icon} tone="warning" />}
       title={title}
       subtitle={subtitle}
+      numberOfLines={2}
       control={
         <Button
           variant="tonal"

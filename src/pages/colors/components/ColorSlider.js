@@ -5,6 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { AppText } from '../../../components/AppText';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
 import { lightColors } from '../../../styles/tokens';
 import { getChannelGradient, HSL_MAXIMUMS } from '../../../utils/colorSelection';
@@ -46,7 +47,8 @@ function createSliderGesture(channel, onMove) {
 export function ColorSlider({ channel, hsl, hex, onChange }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
+  const { isSmallPhone } = useWindowLayout();
+  const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE || isSmallPhone;
   const [width, setWidth] = useState(0);
   const value = hsl[channel];
   const maximum = HSL_MAXIMUMS[channel];
@@ -123,8 +125,14 @@ const useStyles = createThemedStyles(({ colors, radii, shadows, sizes, spacing }
   label: { minWidth: 92, paddingRight: spacing.xs },
   stackedLabel: { width: '100%', paddingTop: spacing.sm },
   value: { minWidth: 46 },
-  stackedValue: { minWidth: '28%' },
-  slider: { flex: 1, height: sizes.touchTarget, justifyContent: 'center' },
+  stackedValue: { minWidth: '24%' },
+  // Without a minimum width, the slider would collapse beside a stacked label instead of wrapping.
+  slider: {
+    flex: 1,
+    minWidth: sizes.touchTarget,
+    height: sizes.touchTarget,
+    justifyContent: 'center',
+  },
   track: { height: TRACK_HEIGHT, borderRadius: TRACK_HEIGHT / 2 },
   trackBorder: {
     flex: 1,

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
+import { FittedText } from '../../../components/FittedText';
 import { IconCircle } from '../../../components/IconCircle';
 import { Touchable } from '../../../components/Touchable';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -29,9 +30,9 @@ export function ListTile({ entityType, style }) {
     >
       <IconCircle icon={icon} tint={tint} size={36} />
       <View style={styles.texts}>
-        <AppText variant="label" numberOfLines={2}>
+        <FittedText variant="label" numberOfLines={2}>
           {title}
-        </AppText>
+        </FittedText>
         <View style={styles.countRow}>
           <AppText variant="bodySmall" color="textSecondary">
             {preview ? formatNumber(count) : t('records.count', { count })}

@@ -10,7 +10,8 @@ import { ListTile } from './ListTile';
 /** @param {{ title: string, entityTypes: string[] }} props */
 export function TileSection({ title, entityTypes }) {
   const styles = useStyles();
-  const rows = splitIntoBatches(entityTypes, useWindowLayout().columnCount);
+  const { isSmallPhone, columnCount } = useWindowLayout();
+  const rows = splitIntoBatches(entityTypes, isSmallPhone ? 1 : columnCount);
 
   return (
     <>

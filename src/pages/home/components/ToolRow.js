@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useMembership } from '../../../hooks/useSync';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
 import { ToolButton } from './ToolButton';
 
@@ -10,9 +11,10 @@ export function ToolRow() {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isAdmin } = useMembership();
+  const { isSmallPhone } = useWindowLayout();
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isSmallPhone && styles.wideRow]}>
       <ToolButton routeName="Documents" icon="folder-outline" label={t('home.tools.documents')} />
       <ToolButton routeName="Reports" icon="file-chart-outline" label={t('home.tools.reports')} />
       <ToolButton
@@ -36,4 +38,5 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     marginHorizontal: -spacing.xs,
     marginBottom: 14,
   },
+  wideRow: { marginHorizontal: -spacing.md },
 }));
