@@ -9,6 +9,7 @@ import { useDocumentActions } from '../../hooks/useDocumentActions';
 import { useDocumentSummary } from '../../hooks/useDocuments';
 import { useRecord } from '../../hooks/useRecords';
 import { useStoredFile } from '../../hooks/useStoredFile';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { DocumentContent } from './components/DocumentContent';
 import { UnavailableFile } from './components/UnavailableFile';
 import { ViewerFooter } from './components/ViewerFooter';
@@ -25,8 +26,9 @@ export function DocumentViewerScreen({ route: { params } }) {
 function DocumentViewer({ id }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isNarrow } = useWindowLayout();
   const document = useRecord('document', id);
-  const summary = useDocumentSummary(document);
+  const summary = useDocumentSummary(document, { includesOrigin: !isNarrow });
   const { uri, error, reload } = useStoredFile(document);
   const { actions, modal } = useDocumentActions();
 

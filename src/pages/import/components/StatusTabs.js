@@ -5,6 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { IconCircle } from '../../../components/IconCircle';
 import { Touchable } from '../../../components/Touchable';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
 import { STATUS_APPEARANCES } from './statusAppearances';
 
@@ -19,9 +20,12 @@ export function StatusTabs({ plan, value, onChange }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const styles = useStyles();
+  const { isShort, columnCount } = useWindowLayout();
+  // In a short window, two rows of tabs would push the selected rows out of view.
+  const isSingleRow = isShort && columnCount > 1;
 
   return (
-    <View role="tablist" style={styles.tabs}>
+    <View role="tablist" style={[styles.tabs, isSingleRow && styles.singleRow]}>
       {Object.entries(STATUS_APPEARANCES).map(([status, { icon, tone }]) => {
         const rowCount = plan.rowsByStatus[status].length;
         const label = t(`import.statuses.${status}.name`);
@@ -32,12 +36,18 @@ export function StatusTabs({ plan, value, onChange }) {
             aria-label={t('common.labelWithValue', { label, value: formatNumber(rowCount) })}
             aria-selected={status === value}
             onPress={() => onChange(status)}
-            style={[styles.tab, status === value && styles.selectedTab]}
+            style={[
+              styles.tab,
+              isSingleRow && styles.singleRowTab,
+              status === value && styles.selectedTab,
+            ]}
           >
-            <IconCircle icon={icon} tone={rowCount > 0 ? tone : 'neutral'} size={36} />
+            {!isShort && (
+              <IconCircle icon={icon} tone={rowCount > 0 ? tone : 'neutral'} size={36} />
+            )}
             <View style={styles.texts}>
               <AppText
-                variant="headline"
+                variant={isShort ? 'title' : 'headline'}
                 color={rowCount > 0 ? 'textPrimary' : 'textSecondary'}
                 tabular
               >
@@ -56,6 +66,7 @@ export function StatusTabs({ plan, value, onChange }) {
 
 const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
   tabs: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  singleRow: { gap: spacing.xs },
   tab: {
     flexBasis: '45%',
     flexGrow: 1,
@@ -71,6 +82,7 @@ const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
     backgroundColor: colors.surface,
     boxShadow: shadows.card,
   },
+  singleRowTab: { flexBasis: 'auto', paddingLeft: 6, paddingRight: 6 },
   selectedTab: { borderColor: colors.primary },
-  texts: { flex: 1 },
+  texts: { flexShrink: 1 },
 }));

@@ -6,6 +6,8 @@ import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
 
 const STAGES = ['file', 'columns', 'check', 'import'];
+/** Each stage's name has a quarter of the header's width. */
+const MAX_FONT_SCALE = 1.3;
 
 /**
  * The four stages of an import, for the header.
@@ -32,6 +34,7 @@ export function StepIndicator({ stage }) {
             weight={index === currentIndex ? 'bold' : 'medium'}
             color={index === currentIndex ? 'onHeader' : 'onHeaderSecondary'}
             numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
             {t(`import.stages.${name}`)}
           </AppText>
