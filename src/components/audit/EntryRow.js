@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
@@ -14,6 +15,7 @@ import { Touchable } from '../Touchable';
  */
 export function EntryRow({ leading, title, time, onPress, style, children }) {
   const styles = useStyles();
+  const { columnCount } = useWindowLayout();
   const Root = onPress ? Touchable : View;
   const pressProps = onPress && { onPress, feedback: 'highlight' };
 
@@ -21,7 +23,7 @@ export function EntryRow({ leading, title, time, onPress, style, children }) {
     <Root {...pressProps} style={[styles.row, style]}>
       {leading}
       <View style={styles.lines}>
-        <View style={styles.titleLine}>
+        <View style={[styles.titleLine, columnCount > 1 && styles.inlineTitleLine]}>
           <AppText variant="rowTitle" numberOfLines={2} style={styles.title}>
             {title}
           </AppText>
@@ -44,7 +46,8 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     paddingVertical: spacing.md,
   },
   lines: { flex: 1, gap: 2 },
-  titleLine: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  title: { flex: 1 },
+  titleLine: { alignItems: 'flex-start' },
+  inlineTitleLine: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
+  title: { flexShrink: 1 },
   time: { maxWidth: '60%', marginTop: 2 },
 }));

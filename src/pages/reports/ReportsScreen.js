@@ -1,18 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { AppHeader } from '../../components/AppHeader';
-import { Card } from '../../components/Card';
 import { FormScrollView } from '../../components/FormScrollView';
 import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/Screen';
-import { SectionHeader } from '../../components/SectionHeader';
 import { MASTER_LIST_DEFINITIONS } from '../../entities';
 import { getOptionLabel } from '../../entities/labels';
 import { TINTS } from '../../entities/tints';
 import { useAreRecordsLoaded, useSettings } from '../../hooks/useRecords';
-import { sizes } from '../../styles/tokens';
-import { ReportItem } from './components/ReportItem';
+import { ReportSection } from './components/ReportSection';
 import { useScrollIntoView } from './hooks/useScrollIntoView';
 import { useReportsStyles } from './styles/ReportsStyles';
 
@@ -42,20 +38,8 @@ export function ReportsScreen() {
     >
       <FormScrollView {...scrollViewProps} contentContainerStyle={styles.content}>
         {isLoaded ? (
-          SECTIONS.map(({ name, definitions }) => (
-            <View key={name}>
-              <SectionHeader title={t(`reports.sections.${name}`)} />
-              <Card dividerInset={sizes.rowDividerInset}>
-                {definitions.map((definition) => (
-                  <ReportItem
-                    key={definition.entityType}
-                    definition={definition}
-                    isInitiallyExpanded={definition === MASTER_LIST_DEFINITIONS[0]}
-                    onExpanded={scrollIntoView}
-                  />
-                ))}
-              </Card>
-            </View>
+          SECTIONS.map((section) => (
+            <ReportSection key={section.name} {...section} onExpanded={scrollIntoView} />
           ))
         ) : (
           <LoadingState style={styles.loading} />

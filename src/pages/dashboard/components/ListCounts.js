@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Divider } from '../../../components/Divider';
+import { FittedText } from '../../../components/FittedText';
 import { Icon } from '../../../components/Icon';
 import { IconCircle } from '../../../components/IconCircle';
 import { Touchable } from '../../../components/Touchable';
@@ -42,16 +43,16 @@ export function ListCounts({ lists: { title, items }, onLayout }) {
             >
               <IconCircle icon={icon} tint={tint} size={ICON_SIZE} />
               <View style={[styles.texts, !isNarrow && styles.textsInRow]}>
-                <AppText weight="medium" style={styles.label}>
+                <FittedText weight="medium" style={styles.label}>
                   {label}
-                </AppText>
+                </FittedText>
                 {addedCount > 0 && (
                   <AppText variant="caption" color="success">
                     {addedText}
                   </AppText>
                 )}
               </View>
-              <AppText variant="label" align="right" tabular style={styles.count}>
+              <AppText variant="label" align="right" tabular style={!isNarrow && styles.count}>
                 {countText}
               </AppText>
               <Icon name="chevron-right" size={18} color="outline" style={styles.chevron} />

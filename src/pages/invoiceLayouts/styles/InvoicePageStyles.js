@@ -15,7 +15,7 @@ export const invoicePageStyles = StyleSheet.create({
   header: { minHeight: 80, flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xxl },
   body: { flex: 1, gap: spacing.xl, paddingTop: 32 },
   parties: { flexDirection: 'row' },
-  values: { width: 260, paddingHorizontal: spacing.md },
+  values: { width: 330, paddingHorizontal: spacing.md },
   valueRow: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
   lineRow: {
     flexDirection: 'row',

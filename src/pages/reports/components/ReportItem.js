@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -17,23 +17,23 @@ import { ReportFilters } from './ReportFilters';
  * A report's row, which expands to its filters and "Generate PDF".
  * @param {object} props
  * @param {import('../../../entities/types').EntityDefinition} props.definition
- * @param {boolean} props.isInitiallyExpanded
+ * @param {boolean} props.isExpanded
+ * @param {() => void} props.onToggle
  * @param {(view: View) => void} props.onExpanded Gets the content that a tap has just revealed.
  */
-export function ReportItem({ definition, isInitiallyExpanded, onExpanded }) {
+export function ReportItem({ definition, isExpanded, onToggle, onExpanded }) {
   const { entityType, icon, tint } = definition;
   const { t } = useTranslation();
   const styles = useStyles();
   const report = useReport(entityType);
   const hasRecords = useRecordCounts()[entityType] > 0;
-  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   const contentRef = useRef(null);
   const isExpandingRef = useRef(false);
   const name = getReportName(entityType, t);
 
   const toggleExpanded = () => {
     isExpandingRef.current = !isExpanded;
-    setIsExpanded(!isExpanded);
+    onToggle();
   };
   const handleContentLayout = () => {
     if (isExpandingRef.current) onExpanded(contentRef.current);

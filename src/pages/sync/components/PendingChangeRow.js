@@ -16,6 +16,7 @@ export const PendingChangeRow = memo(function PendingChangeRow({ item }) {
       leading={<EntityTypeIcon entityType={item.change.entityType} />}
       title={title}
       subtitle={[typeName, eventLabel, formatTime(item.change.at)].join(' · ')}
+      numberOfLines={2}
       trailing={<Icon name="clock-outline" size={18} />}
       onPress={openEntry}
     />

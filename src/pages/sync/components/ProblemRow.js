@@ -4,6 +4,7 @@ import { AppText } from '../../../components/AppText';
 import { EntryRow } from '../../../components/audit/EntryRow';
 import { Button } from '../../../components/Button';
 import { IconCircle } from '../../../components/IconCircle';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
 import { useFormatRecentTime } from '../hooks/useFormatRecentTime';
 
@@ -30,6 +31,7 @@ export function ProblemRow({
   onPress,
 }) {
   const styles = useStyles();
+  const { isNarrow } = useWindowLayout();
   const formatTime = useFormatRecentTime();
 
   return (
@@ -50,7 +52,7 @@ export function ProblemRow({
           </AppText>
         </View>
       </EntryRow>
-      <View style={styles.buttons}>
+      <View style={[styles.buttons, isNarrow && styles.narrowButtons]}>
         {buttons.map((button, index) => (
           <Button
             key={button.label}
@@ -58,6 +60,7 @@ export function ProblemRow({
             variant={index === 0 ? 'tonal' : 'text'}
             accessibilityHint={title}
             {...button}
+            style={isNarrow && styles.narrowButton}
           />
         ))}
       </View>
@@ -76,4 +79,6 @@ const useStyles = createThemedStyles(({ sizes, spacing }) => ({
     paddingLeft: sizes.rowDividerInset,
     paddingRight: spacing.sm,
   },
+  narrowButtons: { paddingLeft: spacing.lg, paddingRight: spacing.lg },
+  narrowButton: { flexGrow: 1 },
 }));

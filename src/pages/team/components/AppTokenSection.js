@@ -56,6 +56,7 @@ export function AppTokenSection({ appTokens }) {
             leading={<IconCircle icon="connection" />}
             title={appToken.name}
             subtitle={describeLastUse(appToken)}
+            numberOfLines={2}
             chevron
             onPress={() => openOverlay('details', appToken)}
           >

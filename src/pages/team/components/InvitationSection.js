@@ -56,6 +56,7 @@ export function InvitationSection({ invitations }) {
               role: t(`team.roles.${invitation.role}.name`),
               date: formatInstant(invitation.expiresAt, 'monthDay'),
             })}
+            numberOfLines={2}
             chevron
             onPress={() => openOverlay('menu', invitation)}
           />

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
 import { Avatar } from '../../../components/Avatar';
 import { Card } from '../../../components/Card';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
@@ -14,6 +14,8 @@ import { sizes } from '../../../styles/tokens';
 import { useOverlay } from '../hooks/useOverlay';
 import { useTeamMutation } from '../hooks/useTeamMutation';
 import { MemberSheet } from './MemberSheet';
+
+const ROLE_TONES = { admin: 'primary', user: 'neutral' };
 
 /** @param {{ members: import('../../../api/generated/types').components['schemas']['Member'][] }} props */
 export function MemberSection({ members }) {
@@ -39,26 +41,17 @@ export function MemberSection({ members }) {
         {members.map((member) => (
           <ListRow
             key={member.userId}
-            leading={
-              <Avatar
-                name={member.displayName}
-                tone={member.role === 'admin' ? 'primary' : 'neutral'}
-              />
-            }
+            leading={<Avatar name={member.displayName} tone={ROLE_TONES[member.role]} />}
             title={member.displayName}
             tag={member.userId === client.session.user.id && <Tag label={t('team.members.you')} />}
             subtitle={member.email}
-            trailing={
-              <AppText
-                variant="bodySmall"
-                weight="medium"
-                color={isAdmin ? 'primary' : 'textSecondary'}
-              >
-                {t(`team.roles.${member.role}.name`)}
-              </AppText>
-            }
+            chevron={isAdmin}
             onPress={isAdmin ? () => openOverlay('member', member) : undefined}
-          />
+          >
+            <View style={styles.role}>
+              <Tag tone={ROLE_TONES[member.role]} label={t(`team.roles.${member.role}.name`)} />
+            </View>
+          </ListRow>
         ))}
       </Card>
       {selectedMember && (
@@ -84,3 +77,5 @@ export function MemberSection({ members }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ role: { flexDirection: 'row', marginVertical: 2 } });

@@ -46,7 +46,6 @@ export function MemberSheet({ member, isLastAdmin, onRemove, visible, onDismiss 
       overline={t('team.members.joined', { date: formatInstant(member.joinedAt, 'medium') })}
       title={member.displayName}
       subtitle={member.email}
-      helpTopic="team.members"
       form={form}
       submitLabel={t('common.save')}
       secondaryAction={
