@@ -133,7 +133,7 @@ const useStyles = createThemedStyles(({ radii, sizes, spacing }) => ({
     paddingBottom: spacing.xs,
   },
   rowToEdge: { paddingRight: spacing.xs },
-  titles: { flex: 1 },
+  titles: { flex: 1, paddingVertical: spacing.xs },
   smallTitle: { fontSize: 16, lineHeight: 21 },
   topLevelTitles: { paddingLeft: spacing.md, paddingRight: spacing.sm },
   button: { maxWidth: '40%' },

@@ -98,7 +98,13 @@ function DialogPanel({
 }
 
 const useStyles = createThemedStyles(({ colors, radii }) => ({
-  panel: { borderRadius: radii.sheet, backgroundColor: colors.surface, overflow: 'hidden' },
+  panel: {
+    borderWidth: 1,
+    borderColor: colors.divider,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.surface,
+    overflow: 'hidden',
+  },
   content: { gap: spacing.sm, padding: spacing.xxl, paddingBottom: spacing.md },
   icon: { marginBottom: spacing.xs },
   buttons: { gap: spacing.xs, marginTop: spacing.lg },

@@ -23,7 +23,6 @@ export function FieldMessage({ error, errorAction, hint }) {
         <Icon name="alert-circle" size={16} color="error" style={styles.errorIcon} />
         <AppText
           role="alert"
-
           variant="bodySmall"
           weight="medium"
           color="error"

@@ -16,10 +16,12 @@ import { Touchable } from './Touchable';
  * @param {import('react').ReactNode} [props.tag] Shown directly after the title.
  * @param {import('react').ReactNode} [props.trailing] Non-interactive content, such as a chip.
  *   With large text it moves below the subtitle.
+ * @param {import('react').ReactNode} [props.trailingIcon] Stays at the end of the row.
  * @param {import('react').ReactNode} [props.control] A separate target, such as an `IconButton`.
  * @param {boolean} [props.chevron]
  * @param {boolean} [props.muted] Secondary title color, for an inactive record.
  * @param {number} [props.numberOfLines] The line limit of the title and of the subtitle.
+ *   Large text doubles it.
  * @param {() => void} [props.onPress]
  * @param {import('react').ReactNode} [props.children] Further lines below the subtitle.
  */
@@ -29,6 +31,7 @@ export function ListRow({
   leading,
   tag,
   trailing,
+  trailingIcon,
   control,
   chevron,
   muted,
@@ -40,6 +43,7 @@ export function ListRow({
 }) {
   const styles = useStyles();
   const isStacked = useWindowLayout().columnCount === 1;
+  const lineLimit = isStacked ? numberOfLines * 2 : numberOfLines;
   const Root = onPress ? Touchable : View;
   const pressProps = onPress && { onPress, feedback: 'highlight' };
 
@@ -56,7 +60,7 @@ export function ListRow({
             <AppText
               variant="rowTitle"
               color={muted ? 'textSecondary' : 'textPrimary'}
-              numberOfLines={numberOfLines}
+              numberOfLines={lineLimit}
               style={styles.title}
             >
               {title}
@@ -66,7 +70,7 @@ export function ListRow({
           {isValidElement(subtitle)
             ? subtitle
             : Boolean(subtitle) && (
-                <AppText variant="bodySmall" color="textSecondary" numberOfLines={numberOfLines}>
+                <AppText variant="bodySmall" color="textSecondary" numberOfLines={lineLimit}>
                   {subtitle}
                 </AppText>
               )}
@@ -74,6 +78,7 @@ export function ListRow({
           {children}
         </View>
         {trailing && !isStacked && <View style={styles.trailing}>{trailing}</View>}
+        {trailingIcon}
         {chevron && <Icon name="chevron-right" color="outline" style={styles.chevron} />}
       </Root>
       {control}

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useWindowLayout } from '../hooks/useWindowLayout';
 import { createThemedStyles } from '../styles/createThemedStyles';
 import { getToneColors } from '../styles/theme';
 import { useTheme } from '../styles/useTheme';
@@ -25,7 +26,8 @@ const TONE_ICONS = {
  * @param {string} [props.icon] Replaces the icon of `tone`.
  * @param {import('react').ReactNode} [props.leading] Replaces the icon altogether.
  * @param {{ label: string, onPress: () => void }} [props.action]
- * @param {number} [props.numberOfLines] The line limit of the title and of the message.
+ * @param {number} [props.numberOfLines] The line limit of the title and of the message. Without
+ *   one, a narrow window shows `action` below the message.
  */
 export function Notice({
   tone = 'primary',
@@ -40,40 +42,51 @@ export function Notice({
   const styles = useStyles();
   const { label: accentColor, fill } = getToneColors(tone, useTheme());
   const isUrgent = tone === 'error' || tone === 'warning';
+  const { isNarrow } = useWindowLayout();
+  const isStacked = Boolean(action) && isNarrow && !numberOfLines;
   useAnnouncement(isUrgent && [title, message].filter(Boolean).join('\n'));
 
   return (
     <View style={[styles.notice, { backgroundColor: fill }, style]}>
       {leading ?? <Icon name={icon} color={accentColor} />}
-      <View
-        accessible
-        role={tone === 'error' ? 'alert' : undefined}
-
-        style={styles.texts}
-      >
-        {Boolean(title) && (
-          <AppText
-            variant="bodySmall"
-            weight="semibold"
-            color={accentColor}
-            numberOfLines={numberOfLines}
+      <View style={isStacked ? styles.stackedContent : styles.content}>
+        <View
+          accessible
+          role={tone === 'error' ? 'alert' : undefined}
+          style={isStacked ? styles.stackedTexts : styles.texts}
+        >
+          {Boolean(title) && (
+            <AppText
+              variant="bodySmall"
+              weight="semibold"
+              color={accentColor}
+              numberOfLines={numberOfLines}
+            >
+              {title}
+            </AppText>
+          )}
+          {Boolean(message) && (
+            <AppText variant="bodySmall" numberOfLines={numberOfLines}>
+              {message}
+            </AppText>
+          )}
+        </View>
+        {action && (
+          <Touchable
+            onPress={action.onPress}
+            style={[styles.action, !isStacked && styles.inlineAction]}
           >
-            {title}
-          </AppText>
-        )}
-        {Boolean(message) && (
-          <AppText variant="bodySmall" numberOfLines={numberOfLines}>
-            {message}
-          </AppText>
+            <AppText
+              variant="label"
+              color={accentColor}
+              align={isStacked ? 'left' : 'right'}
+              numberOfLines={2}
+            >
+              {action.label}
+            </AppText>
+          </Touchable>
         )}
       </View>
-      {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
-          <AppText variant="label" color={accentColor} align="right" numberOfLines={2}>
-            {action.label}
-          </AppText>
-        </Touchable>
-      )}
     </View>
   );
 }
@@ -87,11 +100,14 @@ const useStyles = createThemedStyles(({ radii, sizes, spacing }) => ({
     paddingHorizontal: spacing.lg,
     borderRadius: radii.field,
   },
+  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  stackedContent: { flex: 1 },
   texts: { flex: 1, paddingVertical: 10 },
+  stackedTexts: { paddingTop: spacing.md },
   action: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
-    maxWidth: '38%',
     justifyContent: 'center',
   },
+  inlineAction: { maxWidth: '45%' },
 }));

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 
 import { useAdapters } from '../hooks/useAdapters';
 import { createThemedStyles } from '../styles/createThemedStyles';
@@ -9,6 +8,7 @@ import { AppText } from './AppText';
 import { BottomSheet } from './BottomSheet';
 import { RadioRow } from './RadioRow';
 import { SearchField } from './SearchField';
+import { SheetList } from './SheetList';
 
 /**
  * @typedef {object} Option
@@ -83,11 +83,10 @@ function OptionList({ options, value, searchPlaceholder, header, onSelect }) {
           style={styles.inset}
         />
       )}
-      <FlatList
+      <SheetList
         role="radiogroup"
         data={filterOptions(options, query)}
         initialNumToRender={20}
-        keyboardShouldPersistTaps="handled"
         keyExtractor={(option) => String(option.value)}
         ListHeaderComponent={header ? <>{header}</> : null}
         ListHeaderComponentStyle={styles.inset}

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useWindowLayout } from '../hooks/useWindowLayout';
 import { createThemedStyles } from '../styles/createThemedStyles';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -15,7 +16,7 @@ export const RADIO_DIVIDER_INSET = 52;
  * @param {string} [props.description]
  * @param {boolean} props.selected
  * @param {import('react').ReactNode} [props.leading] Shown before the label, such as a `ColorDot`.
- * @param {import('react').ReactNode} [props.trailing]
+ * @param {import('react').ReactNode} [props.trailing] With large text it moves below the label.
  * @param {boolean} [props.disabled]
  * @param {() => void} props.onPress
  */
@@ -30,6 +31,7 @@ export function RadioRow({
   style,
 }) {
   const styles = useStyles();
+  const isStacked = useWindowLayout().columnCount === 1;
 
   return (
     <Touchable
@@ -55,8 +57,9 @@ export function RadioRow({
             {description}
           </AppText>
         )}
+        {trailing && isStacked && <View style={styles.stackedTrailing}>{trailing}</View>}
       </View>
-      {trailing && <View style={styles.trailing}>{trailing}</View>}
+      {trailing && !isStacked && <View style={styles.trailing}>{trailing}</View>}
     </Touchable>
   );
 }
@@ -72,5 +75,6 @@ const useStyles = createThemedStyles(({ opacity, sizes, spacing }) => ({
   },
   texts: { flex: 1, gap: 2 },
   trailing: { maxWidth: '42%', alignItems: 'flex-end' },
+  stackedTrailing: { alignItems: 'flex-start' },
   disabled: { opacity: opacity.disabled },
 }));

@@ -1,7 +1,8 @@
-import { FlatList, Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 
 import { FittedText } from '../FittedText';
 import { Icon } from '../Icon';
+import { SheetList } from '../SheetList';
 import { Swatch } from '../Swatch';
 import { Touchable } from '../Touchable';
 import { useAdapters } from '../../hooks/useAdapters';
@@ -41,14 +42,13 @@ export function ColorGrid({ tiles, reservedTileCount = tiles.length, ...listProp
   const rowCount = Math.ceil(reservedTileCount / columnCount);
 
   return (
-    <FlatList
+    <SheetList
       // `numColumns` cannot change on a mounted list.
       key={columnCount}
       {...listProps}
       data={tiles}
       numColumns={columnCount}
       alwaysBounceVertical={false}
-      keyboardShouldPersistTaps="handled"
       renderItem={({ item }) => <ColorTile {...item} width={`${100 / columnCount}%`} />}
       style={{ height: rowCount * ROW_HEIGHT + LAST_ROW_EXTRA_HEIGHT }}
       contentContainerStyle={styles.grid}

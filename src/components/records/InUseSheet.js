@@ -76,13 +76,13 @@ function InUseDetails({ record, onDismiss }) {
   const styles = useStyles();
   const { openRecord, openReferrers } = useRecordNavigation();
   const { settingReferences, recordReferences } = useReferences(record.entityType, record.id);
-  const shownReferences = [...settingReferences, ...recordReferences.slice(0, PREVIEW_ROW_COUNT)];
+  const references = [...settingReferences, ...recordReferences];
 
   return (
     <>
       <SectionHeader title={getUsedByText(recordReferences, t)} />
       <Card outlined dividerInset={REFERRER_DIVIDER_INSET}>
-        {shownReferences.map((reference) => (
+        {references.slice(0, PREVIEW_ROW_COUNT).map((reference) => (
           <ReferrerRow
             key={`${reference.record.id}.${reference.fieldName}`}
             reference={reference}
@@ -92,7 +92,7 @@ function InUseDetails({ record, onDismiss }) {
             }}
           />
         ))}
-        {recordReferences.length > PREVIEW_ROW_COUNT && (
+        {references.length > PREVIEW_ROW_COUNT && (
           <Touchable
             feedback="highlight"
             style={styles.showAll}

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 
 import { getFieldDefinition, getRecordLabel } from '../../entities';
 import { usePagedList } from '../../hooks/usePagedList';
@@ -14,6 +13,7 @@ import { ColorChip } from '../ColorChip';
 import { FileThumbnail } from '../files/FileThumbnail';
 import { RadioRow } from '../RadioRow';
 import { SearchField } from '../SearchField';
+import { SheetList } from '../SheetList';
 import { Swatch } from '../Swatch';
 
 /** With more records, the sheet keeps its full height while a search narrows them. */
@@ -85,10 +85,9 @@ function RecordOptions({
         onChangeText={setQuery}
         style={styles.search}
       />
-      <FlatList
+      <SheetList
         {...listProps}
         role="radiogroup"
-        keyboardShouldPersistTaps="handled"
         ListHeaderComponent={
           <>
             {headerOptions.map((option) => (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/Notice';
 import { useRecordNavigation } from '../../../hooks/useRecordNavigation';
 import { useRecords } from '../../../hooks/useRecords';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { formatUsageCount } from '../../../services/colors/colorUsage';
 import { findSimilarColor } from '../../../utils/colorComparison';
 import { SwatchPair } from './SwatchPair';
@@ -49,6 +50,7 @@ export function HexNotice({ colorId, input, usageCounts }) {
 function SimilarColorNotice({ hex, color, usageCount }) {
   const { t } = useTranslation();
   const { openEditor } = useRecordNavigation();
+  const hasLargeText = useWindowLayout().columnCount === 1;
   const { name } = color;
   const details = [
     color.hex,
@@ -59,7 +61,7 @@ function SimilarColorNotice({ hex, color, usageCount }) {
   return (
     <Notice
       tone="warning"
-      numberOfLines={1}
+      numberOfLines={hasLargeText ? undefined : 1}
       leading={<SwatchPair leftHex={hex} rightHex={color.hex} />}
       title={t(hex === color.hex ? 'colors.editor.sameAs' : 'colors.editor.closeTo', { name })}
       message={details.filter(Boolean).join(' · ')}
