@@ -1,4 +1,13 @@
-import { callApi, capture, expect, getButton, pushChanges, signIn, test } from '../support';
+import {
+  callApi,
+  capture,
+  expect,
+  getButton,
+  openCustomer,
+  pushChanges,
+  signIn,
+  test,
+} from '../support';
 import { getText, openAuditTrail, pickDate } from '../support/auditSteps';
 import { rewriteDatabase } from '../support/serverDatabase';
 
@@ -117,6 +126,12 @@ test('history that is still downloading', async ({ demoAccount, openDevice }) =>
 
   await expect(getText(page, 'History is still downloading')).toBeVisible();
   await capture(page, 'audit-trail-downloading');
+
+  await getButton(page, 'Back').tap();
+  await openCustomer(page, 'Northwind Bakery');
+  await page.getByRole('tab', { name: 'History' }).tap();
+  await getText(page, 'History is still downloading').scrollIntoViewIfNeeded();
+  await capture(page, 'customer-history-downloading');
 });
 
 test('verification', async ({ backend, demoAccount, openDevice }) => {

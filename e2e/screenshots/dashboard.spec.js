@@ -46,3 +46,16 @@ test('dashboard of a new workspace', async ({ openDevice, account }) => {
   await expect(getButton(page, 'Export PDF')).toBeVisible();
   await capture(page, 'dashboard-first-record');
 });
+
+test('a dashboard that fails to print', async ({ openDevice, demoAccount }) => {
+  const { page } = await openDevice({ account: demoAccount });
+  const printRoute = new Promise((resolve) => page.route('**/print', resolve));
+  await getButton(page, 'Dashboard').tap();
+
+  await getButton(page, 'Export PDF').tap();
+  await capture(page, 'dashboard-generating');
+
+  await (await printRoute).abort();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await capture(page, 'dashboard-failed');
+});

@@ -87,6 +87,10 @@ test('viewer', async ({ openDevice, demoAccount }) => {
   await captureViewer(page, 'Roof plan', 'Not uploaded yet', 'viewer-not-uploaded');
   await captureViewer(page, 'Boiler room', 'Can’t show this file', 'viewer-unreadable');
 
+  await page.route('**/files/*', (route) => route.fulfill({ status: 500 }));
+  await captureViewer(page, 'Insurance certificate', 'Try again', 'viewer-download-failed');
+  await page.unroute('**/files/*');
+
   const largeFileKey = await uploadFile(demoAccount, content.fill(1));
   await pushDocuments(demoAccount, [
     { title: 'Floor plans', kind: 'upload', fileKey: largeFileKey, sizeBytes: content.length },

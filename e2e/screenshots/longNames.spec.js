@@ -1,4 +1,15 @@
-import { capture, createAccount, getButton, pushChanges, test } from '../support';
+import {
+  addMember,
+  capture,
+  createAccount,
+  getButton,
+  openCustomer,
+  openFromSettings,
+  pushChanges,
+  test,
+} from '../support';
+import { editCustomer, openAuditTrail, openSync } from '../support/auditSteps';
+import { waitForPdfViewer } from '../support/pdfSteps';
 
 const MAX_NAME_LENGTH = 120;
 
@@ -64,4 +75,70 @@ test('names of 120 characters', async ({ backend, openDevice }) => {
   await capture(page, 'long-names-in-use');
   await getButton(page.getByRole('dialog'), 'Deactivate').tap();
   await capture(page, 'long-names-toast');
+});
+
+test('long names in reports and documents', async ({ backend, openDevice }) => {
+  const { page } = await openDevice({ account: await createLongNameAccount(backend) });
+  await getButton(page, 'Dashboard').tap();
+  await capture(page, 'long-names-dashboard');
+
+  await getButton(page, 'Back').tap();
+  await getButton(page, 'Reports').tap();
+  await getButton(page, /^Category:/).tap();
+  await page.getByRole('radio', { name: /^Members/ }).tap();
+  await capture(page, 'long-names-reports');
+
+  await getButton(page, 'Generate PDF').tap();
+  await waitForPdfViewer(page);
+  await getButton(page, 'More actions').tap();
+  await getButton(page, 'Rename').tap();
+  await page.getByRole('textbox').fill(createLongName('Directory'));
+  await getButton(page, 'Save').tap();
+  await getButton(page, 'Attach to customer').tap();
+  await page.getByRole('radio', { name: /^Bakery/ }).tap();
+  await capture(page, 'long-names-viewer');
+
+  await page.reload();
+  await getButton(page, 'Documents').tap();
+  await capture(page, 'long-names-documents');
+
+  await getButton(page, 'Back').tap();
+  await openCustomer(page, 'Bakery');
+  await capture(page, 'long-names-customer');
+});
+
+test('long names in the audit trail and Sync', async ({ backend, openDevice }) => {
+  const { page, goOffline } = await openDevice({ account: await createLongNameAccount(backend) });
+  await goOffline();
+  await editCustomer(page, 'Bakery', { 'Name (required)': createLongName('Patisserie') });
+  await page.reload();
+  await openSync(page);
+  await capture(page, 'long-names-sync');
+
+  await openAuditTrail(page);
+  await capture(page, 'long-names-audit-trail');
+  await getButton(page, /Patisserie/).tap();
+  await capture(page, 'long-names-audit-entry');
+  await getButton(page, 'Restore old values').tap();
+  await capture(page, 'long-names-audit-restore');
+  await getButton(page, 'Cancel').tap();
+  await getButton(page, 'Whole record at this point').tap();
+  await capture(page, 'long-names-audit-version');
+});
+
+test('long names in Team and Account', async ({ backend, openDevice }) => {
+  const account = await createLongNameAccount(backend);
+  await addMember(backend, account, { displayName: createLongName('Marcus') });
+  const { page } = await openDevice({ account });
+  await openFromSettings(page, 'Team');
+  await getButton(page, /^Marcus/).waitFor();
+  await capture(page, 'long-names-team');
+  await getButton(page, /^Marcus/).tap();
+  await capture(page, 'long-names-member');
+  await getButton(page, 'Remove from workspace').tap();
+  await capture(page, 'long-names-remove-member');
+
+  await page.reload();
+  await openFromSettings(page, 'Account');
+  await capture(page, 'long-names-account');
 });

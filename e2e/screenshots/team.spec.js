@@ -29,7 +29,9 @@ test('Team', async ({ demoAccount, openDevice }) => {
   await getButton(page, 'Invite a colleague').tap();
   await getField(page, 'E-mail').fill('sam@harborpine.example');
   await capture(page, 'team-invite');
-  await closeSheet(page);
+  await getButton(page.getByRole('dialog'), 'Close').tap();
+  await capture(page, 'team-invite-discard');
+  await getButton(page, 'Discard').tap();
 
   await getButton(page, /^lena@/).tap();
   await capture(page, 'team-invitation');
@@ -154,4 +156,20 @@ test('Account without a password', async ({ demoAccount, openDevice }) => {
   await getButton(page, 'Save password').tap();
   await expect(page.getByRole('alert')).toContainText('Forgot password?');
   await capture(page, 'team-account-first-password-refused');
+});
+
+test('a member list that loads slowly, then fails', async ({ account, openDevice }) => {
+  const { page } = await openDevice({ account });
+  const membersRoute = new Promise((resolve) => page.route('**/members', resolve));
+  await openFromSettings(page, 'Team');
+  await capture(page, 'team-loading');
+
+  await (
+    await membersRoute
+  ).fulfill({
+    status: 500,
+    json: { error: { code: 'internal_error', message: 'Simulated failure' } },
+  });
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await capture(page, 'team-failed');
 });

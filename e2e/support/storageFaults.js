@@ -1,21 +1,25 @@
-// Makes a device's IndexedDB slow or faulty for stored records. The session and Home's counts load.
+// Makes a device's IndexedDB slow or faulty. The session and Home's counts load.
 
 /**
- * Reloads the app so that each read of a record never settles (`pending`) or throws (`failure`).
+ * Reloads the app so that each matching read never settles (`pending`) or throws (`failure`).
  * @param {import('@playwright/test').Page} page
  * @param {'pending' | 'failure'} fault
+ * @param {string} [keyPrefix] Selects the storage keys that the fault affects.
  */
-export async function reloadWithReadFault(page, fault) {
-  await page.addInitScript((readFault) => {
-    const { prototype } = window.IDBObjectStore;
-    const originalGet = prototype.get;
-    prototype.get = function getEntry(key) {
-      if (!key.startsWith('record:')) return originalGet.call(this, key);
-      if (readFault === 'failure') throw new Error('Simulated read failure');
-      // A request that emits no event.
-      return {};
-    };
-  }, fault);
+export async function reloadWithReadFault(page, fault, keyPrefix = 'record:') {
+  await page.addInitScript(
+    (options) => {
+      const { prototype } = window.IDBObjectStore;
+      const originalGet = prototype.get;
+      prototype.get = function getEntry(key) {
+        if (!key.startsWith(options.keyPrefix)) return originalGet.call(this, key);
+        if (options.fault === 'failure') throw new Error('Simulated read failure');
+        // A request that emits no event.
+        return {};
+      };
+    },
+    { fault, keyPrefix },
+  );
   await page.reload();
 }
 
