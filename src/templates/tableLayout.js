@@ -5,6 +5,8 @@ import { CELL_PADDING, COLUMN_GAP, COLUMN_TOLERANCE, LINE_HEIGHT, RULE_WIDTH } f
 /** @typedef {{ cells: Cell[], height: number }} MeasuredRow */
 
 const MIN_COLUMN_WIDTH = 20;
+/** Fits a word of about 12 letters. */
+const MIN_WRAPPING_COLUMN_WIDTH = 56;
 /** Each pass widens the columns until this share of their cells fits on one line. */
 const FITTING_QUANTILES = [0.5, 0.85, 1];
 /** A row of this many lines fits below the column headers on either paper size. */
@@ -34,7 +36,13 @@ function fitColumns(cellWidthsByRow, tableWidth) {
   const availableWidth =
     tableWidth - columnCount * COLUMN_TOLERANCE - (columnCount - 1) * COLUMN_GAP;
 
-  let widths = sortedWidthsByColumn.map(() => MIN_COLUMN_WIDTH);
+  let widths = growColumns(
+    sortedWidthsByColumn.map(() => MIN_COLUMN_WIDTH),
+    sortedWidthsByColumn.map((sortedWidths) =>
+      Math.min(sortedWidths[sortedWidths.length - 1], MIN_WRAPPING_COLUMN_WIDTH),
+    ),
+    availableWidth,
+  );
   for (const quantile of FITTING_QUANTILES) {
     const quantileIndex = Math.ceil(quantile * (cellWidthsByRow.length - 1));
     const targetWidths = sortedWidthsByColumn.map((sortedWidths) => sortedWidths[quantileIndex]);

@@ -1,3 +1,4 @@
+import { measureCellWidth } from './cells';
 import { COLUMN_GAP, COLUMN_TOLERANCE } from './pageMetrics';
 import { layOutTable, paginateRows } from './tableLayout';
 
@@ -21,6 +22,15 @@ test('a row of long values wraps without making typical rows wrap', () => {
   );
 
   expect(measuredRows.filter((row) => row.height > 23)).toEqual([measuredRows[0]]);
+});
+
+test('a mostly empty column fits its word beside a column of long values', () => {
+  const longText = ''.padEnd(120, 'W');
+  const rows = createRows([[longText, 'Tangerine'], ...Array(9).fill([longText, ''])]);
+
+  const { columnWidths } = layOutTable(rows, TABLE_WIDTH);
+
+  expect(columnWidths[1]).toBe(measureCellWidth([{ text: 'Tangerine' }]));
 });
 
 test('a row that does not fit starts the next page', () => {
