@@ -49,5 +49,5 @@ const useStyles = createThemedStyles(({ spacing }) => ({
   titleLine: { alignItems: 'flex-start' },
   inlineTitleLine: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
   title: { flexShrink: 1 },
-  time: { maxWidth: '60%', marginTop: 2 },
+  time: { flexShrink: 0, maxWidth: '60%', marginTop: 2 },
 }));

@@ -41,7 +41,7 @@ function ValueCell({ value, emphasized, struck, style }) {
  */
 export function FieldChangeRow({ field: { label, oldValue, newValue, isApplied, conflictText } }) {
   const styles = useStyles();
-  const { columnCount } = useWindowLayout();
+  const isStacked = useWindowLayout().columnCount === 1;
 
   return (
     <View accessible role="listitem" style={styles.row}>
@@ -53,11 +53,18 @@ export function FieldChangeRow({ field: { label, oldValue, newValue, isApplied, 
           <ValueCell
             value={oldValue}
             emphasized={!newValue || !isApplied}
-            style={columnCount === 1 && styles.fullWidthCell}
+            style={isStacked && styles.fullWidthCell}
           />
         )}
         {oldValue && newValue && (
-          <ChangeArrow size={18} style={[styles.arrow, newValue.hex && styles.chipArrow]} />
+          <ChangeArrow
+            size={18}
+            style={[
+              styles.arrow,
+              newValue.hex && styles.chipArrow,
+              isStacked && styles.stackedArrow,
+            ]}
+          />
         )}
         {newValue && <ValueCell value={newValue} emphasized={isApplied} struck={!isApplied} />}
       </View>
@@ -80,6 +87,7 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   fullWidthCell: { minWidth: '100%' },
   arrow: { width: ARROW_COLUMN_WIDTH, paddingTop: 1, paddingLeft: spacing.xs },
   chipArrow: { paddingTop: 3 },
+  stackedArrow: { alignSelf: 'center' },
   conflict: {
     flexDirection: 'row',
     gap: spacing.sm,

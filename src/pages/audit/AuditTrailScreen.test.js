@@ -62,6 +62,17 @@ describe('a row', () => {
     expect(screen.getByRole('button', { name: '+2 more' })).toHaveTextContent(/Azure.*Fern/);
   });
 
+  test('of an added document shows no value, which would lack its label', async () => {
+    await renderTwoEntries({
+      entityType: 'document',
+      action: 'create',
+      oldValues: {},
+      newValues: { title: 'Acorn', kind: 'upload' },
+    });
+
+    expect(screen.getByRole('button', { name: 'Acorn' })).toHaveTextContent(/AddedDocument · /);
+  });
+
   test('of a flagged entry has the warning icon and names the app', async () => {
     await renderTwoEntries({ flagged: true, sourceApp: 'planning' });
 

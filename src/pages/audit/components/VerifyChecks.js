@@ -41,7 +41,7 @@ export function VerifyChecks({ result }) {
           title={t(`audit.verify.checks.${check}.title`)}
           subtitle={t(`audit.verify.checks.${check}.${state}`)}
           numberOfLines={4}
-          trailing={
+          trailingIcon={
             state === 'running' ? (
               <ActivityIndicator aria-hidden color={colors.primary} />
             ) : (

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { DocumentRow } from '../../../components/documents/DocumentRow';
 import { EmptyState } from '../../../components/EmptyState';
 import { SearchField } from '../../../components/SearchField';
+import { SheetList } from '../../../components/SheetList';
 import { useDocuments } from '../../../hooks/useDocuments';
 import { usePagedList } from '../../../hooks/usePagedList';
 import { useRecords } from '../../../hooks/useRecords';
@@ -83,9 +83,8 @@ function DocumentOptions({ customerId, onSelect }) {
         onChangeText={setQuery}
         style={styles.search}
       />
-      <FlatList
+      <SheetList
         {...listProps}
-        keyboardShouldPersistTaps="handled"
         renderItem={({ item }) => (
           <DocumentRow record={item} onPress={() => onSelect(item)} style={styles.row} />
         )}

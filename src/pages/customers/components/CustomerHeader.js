@@ -9,6 +9,7 @@ import { useRecordNavigation } from '../../../hooks/useRecordNavigation';
 import { useRecordSummary } from '../../../hooks/useRecordSummary';
 import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
+import { sizes } from '../../../styles/tokens';
 
 const MAX_HEADLINE_LENGTH = 36;
 
@@ -34,12 +35,18 @@ export function CustomerHeader({ customer }) {
             role="heading"
             variant={isNarrow || customer.name.length > MAX_HEADLINE_LENGTH ? 'title' : 'headline'}
             color="onHeader"
+            maxFontSizeMultiplier={sizes.maxHeaderFontScale}
             numberOfLines={3}
           >
             {customer.name}
           </AppText>
           <View style={styles.summary}>
-            <AppText color="onHeaderSecondary" numberOfLines={1} style={styles.summaryText}>
+            <AppText
+              color="onHeaderSecondary"
+              maxFontSizeMultiplier={sizes.maxHeaderFontScale}
+              numberOfLines={1}
+              style={styles.summaryText}
+            >
               {summary}
             </AppText>
             {color && <ColorChip name={color.name} hex={color.hex} />}

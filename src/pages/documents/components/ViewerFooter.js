@@ -29,6 +29,7 @@ export function ViewerFooter({ document, actions, canShare }) {
         <RecordRow
           record={customer}
           trailing={null}
+          numberOfLines={1}
           chevron
           accessibilityHint={t('documents.viewer.openCustomer')}
           onPress={() => openRecord(customer)}

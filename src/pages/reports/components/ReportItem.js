@@ -48,7 +48,7 @@ export function ReportItem({ definition, isExpanded, onToggle, onExpanded }) {
         subtitle={t(`reports.descriptions.${entityType}`)}
         numberOfLines={2}
         leading={<IconCircle icon={icon} tint={tint} />}
-        trailing={
+        trailingIcon={
           <Icon
             name={isExpanded ? 'chevron-up' : 'chevron-down'}
             color="outline"

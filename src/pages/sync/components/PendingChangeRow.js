@@ -17,7 +17,7 @@ export const PendingChangeRow = memo(function PendingChangeRow({ item }) {
       title={title}
       subtitle={[typeName, eventLabel, formatTime(item.change.at)].join(' · ')}
       numberOfLines={2}
-      trailing={<Icon name="clock-outline" size={18} />}
+      trailingIcon={<Icon name="clock-outline" size={18} />}
       onPress={openEntry}
     />
   );

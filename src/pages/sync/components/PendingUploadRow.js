@@ -35,7 +35,7 @@ export function PendingUploadRow({ item: { id, entityType, entityId, sizeBytes }
           />
         )
       }
-      trailing={isWaiting && <Icon name="clock-outline" size={18} />}
+      trailingIcon={isWaiting && <Icon name="clock-outline" size={18} />}
       onPress={() => openRecord(record)}
     />
   );

@@ -7,6 +7,7 @@ import { Avatar } from '../../../components/Avatar';
 import { useMembership } from '../../../hooks/useSync';
 import { useWorkspaceClient } from '../../../hooks/useWorkspaceClient';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
+import { sizes } from '../../../styles/tokens';
 
 /** The header of Account, with the user's name and address. */
 export function AccountHeader() {
@@ -20,10 +21,19 @@ export function AccountHeader() {
       <View style={styles.row}>
         <Avatar name={displayName} tone="primary" size={56} style={styles.avatar} />
         <View style={styles.texts}>
-          <AppText variant="headline" color="onHeader" numberOfLines={2}>
+          <AppText
+            variant="headline"
+            color="onHeader"
+            maxFontSizeMultiplier={sizes.maxHeaderFontScale}
+            numberOfLines={2}
+          >
             {displayName}
           </AppText>
-          <AppText color="onHeaderSecondary" numberOfLines={1}>
+          <AppText
+            color="onHeaderSecondary"
+            maxFontSizeMultiplier={sizes.maxHeaderFontScale}
+            numberOfLines={1}
+          >
             {email}
           </AppText>
         </View>

@@ -65,6 +65,7 @@ function DeviceList({ devices }) {
                 ? t('team.devices.since', { date: formatInstant(device.createdAt, 'medium') })
                 : t('team.lastUsed', { time: formatInstant(device.lastUsedAt) })
             }
+            numberOfLines={2}
             trailing={device.isCurrent && <Tag tone="primary" label={t('team.devices.current')} />}
             chevron={!device.isCurrent}
             onPress={device.isCurrent ? undefined : () => openOverlay('signOut', device)}

@@ -43,13 +43,13 @@ export function MemberSection({ members }) {
             key={member.userId}
             leading={<Avatar name={member.displayName} tone={ROLE_TONES[member.role]} />}
             title={member.displayName}
-            tag={member.userId === client.session.user.id && <Tag label={t('team.members.you')} />}
             subtitle={member.email}
             chevron={isAdmin}
             onPress={isAdmin ? () => openOverlay('member', member) : undefined}
           >
-            <View style={styles.role}>
+            <View style={styles.tags}>
               <Tag tone={ROLE_TONES[member.role]} label={t(`team.roles.${member.role}.name`)} />
+              {member.userId === client.session.user.id && <Tag label={t('team.members.you')} />}
             </View>
           </ListRow>
         ))}
@@ -78,4 +78,6 @@ export function MemberSection({ members }) {
   );
 }
 
-const styles = StyleSheet.create({ role: { flexDirection: 'row', marginVertical: 2 } });
+const styles = StyleSheet.create({
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginVertical: 2 },
+});
