@@ -5,6 +5,7 @@ import { Card } from '../../../components/Card';
 import { IconCircle } from '../../../components/IconCircle';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
 
 const APPEARANCES = {
@@ -21,13 +22,14 @@ const APPEARANCES = {
 export function RunStatusCard({ run: { status, savedRowCount }, rowCount }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isShort } = useWindowLayout();
   const title = t(`import.run.titles.${status}`);
   const isComplete = status === 'complete';
   useAnnouncement(title);
 
   return (
     <Card style={styles.card}>
-      <IconCircle {...APPEARANCES[status]} size={72} style={styles.icon} />
+      <IconCircle {...APPEARANCES[status]} size={isShort ? 48 : 72} style={styles.icon} />
       <AppText role="heading" variant="headline" align="center">
         {title}
       </AppText>

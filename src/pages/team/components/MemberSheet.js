@@ -5,6 +5,7 @@ import { FormSheet } from '../../../components/FormSheet';
 import { Notice } from '../../../components/Notice';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useRequestForm } from '../../../hooks/useRequestForm';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { useWorkspaceClient } from '../../../hooks/useWorkspaceClient';
 import { updateMember } from '../../../services/team/members';
 import { useConfirmChange } from '../hooks/useTeamMutation';
@@ -22,6 +23,7 @@ import { RoleField } from './RoleField';
 export function MemberSheet({ member, isLastAdmin, onRemove, visible, onDismiss }) {
   const { t } = useTranslation();
   const { formatInstant } = useFormatters();
+  const { isNarrow } = useWindowLayout();
   const client = useWorkspaceClient();
   const confirmChange = useConfirmChange();
   const isCurrentUser = member.userId === client.session.user.id;
@@ -42,7 +44,7 @@ export function MemberSheet({ member, isLastAdmin, onRemove, visible, onDismiss 
     <FormSheet
       visible={visible}
       onDismiss={onDismiss}
-      leading={<Avatar name={member.displayName} tone="primary" size={48} />}
+      leading={!isNarrow && <Avatar name={member.displayName} tone="primary" size={48} />}
       overline={t('team.members.joined', { date: formatInstant(member.joinedAt, 'medium') })}
       title={member.displayName}
       subtitle={member.email}
