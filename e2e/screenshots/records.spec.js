@@ -69,7 +69,7 @@ test('a new customer', async ({ demoAccount, openDevice }) => {
   await capture(page, 'records-editor-error');
   await getButton(page, /^Payment term:/).tap();
   await capture(page, 'records-picker');
-  await page.getByRole('searchbox').fill('Net 75');
+  await page.getByRole('searchbox').fill('Net 21');
   await capture(page, 'records-picker-no-matches');
   await getButton(page, 'Close').tap();
   await capture(page, 'records-editor-end');

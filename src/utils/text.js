@@ -1,8 +1,8 @@
 const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
 const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
 const NUMBER_PATTERN = /0*(\d+)/g;
-/** With an optional extension, such as "ext. 2". */
-const PHONE_NUMBER_PATTERN = /^[+(]*\d+[\s()./-][\d\s()./-]*(?:[a-z]+\.? ?\d+)?$/i;
+/** An extension such as "ext. 2" may follow only a longer number, which excludes "2/10 net 30". */
+const PHONE_NUMBER_PATTERN = /^[+(]*\d+[\s()./-](?:[\d\s()./-]*|[\d\s()./-]{4,}[a-z]+\.? ?\d+)$/i;
 const SURROGATE_OR_NUL_PATTERN = /[\ud800-\udbff][\udc00-\udfff]|[\0\ud800-\udfff]/g;
 
 /** Characters that have no Unicode decomposition to a base letter. */

@@ -40,3 +40,7 @@ test.each([
 test('codes are equal after trimming, composition and lower-casing', () => {
   expect(normalizeCode(' E\u0301001 ')).toBe('é001');
 });
+
+test('the digits of a payment term are not joined like a phone number', () => {
+  expect(createSearchMatcher('net 21')(createSearchText(['2/10 net 30']))).toBe(false);
+});
