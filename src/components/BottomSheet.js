@@ -123,7 +123,7 @@ function SheetPanel({ scrollable = true, tall, contentKey, footer, children, ...
         ) : (
           children
         )}
-        <ScrollFade color="surface" size={spacing.sm} />
+        {scrollable && <ScrollFade color="surface" size={spacing.sm} />}
       </View>
       {footer && <View style={[styles.footer, hasOverflow && styles.dividedFooter]}>{footer}</View>}
     </Animated.View>

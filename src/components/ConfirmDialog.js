@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
+import { useWindowLayout } from '../hooks/useWindowLayout';
 import { createThemedStyles } from '../styles/createThemedStyles';
 import { spacing } from '../styles/tokens';
 import { AnimatedModal, useModalProgress } from './AnimatedModal';
@@ -19,7 +20,7 @@ const MAX_WIDTH = 400;
  * @param {boolean} props.visible
  * @param {string} props.title
  * @param {string} [props.message]
- * @param {string} [props.icon]
+ * @param {string} [props.icon] Omitted in a short window.
  * @param {string} props.confirmLabel
  * @param {string} [props.cancelLabel]
  * @param {boolean} [props.destructive]
@@ -50,6 +51,7 @@ function DialogPanel({
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isShort } = useWindowLayout();
   const frame = useSafeAreaFrame();
   const size = {
     width: Math.min(frame.width - 2 * spacing.xxl, MAX_WIDTH),
@@ -68,7 +70,7 @@ function DialogPanel({
       style={[styles.panel, size, animatedStyle]}
     >
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        {icon && (
+        {icon && !isShort && (
           <IconCircle
             icon={icon}
             tone={destructive ? 'error' : 'primary'}
@@ -79,20 +81,20 @@ function DialogPanel({
         <ModalTitle title={title} />
         {Boolean(message) && <AppText color="textSecondary">{message}</AppText>}
         {children}
-        <View style={styles.buttons}>
-          <Button
-            variant={destructive ? 'danger' : 'filled'}
-            label={confirmLabel}
-            loading={loading}
-            onPress={() => onConfirm()}
-          />
-          <Button
-            variant="text"
-            label={cancelLabel ?? t('common.cancel')}
-            onPress={() => onDismiss()}
-          />
-        </View>
       </ScrollView>
+      <View style={styles.buttons}>
+        <Button
+          variant={destructive ? 'danger' : 'filled'}
+          label={confirmLabel}
+          loading={loading}
+          onPress={() => onConfirm()}
+        />
+        <Button
+          variant="text"
+          label={cancelLabel ?? t('common.cancel')}
+          onPress={() => onDismiss()}
+        />
+      </View>
     </Animated.View>
   );
 }
@@ -107,5 +109,5 @@ const useStyles = createThemedStyles(({ colors, radii }) => ({
   },
   content: { gap: spacing.sm, padding: spacing.xxl, paddingBottom: spacing.md },
   icon: { marginBottom: spacing.xs },
-  buttons: { gap: spacing.xs, marginTop: spacing.lg },
+  buttons: { gap: spacing.xs, paddingHorizontal: spacing.xxl, paddingVertical: spacing.md },
 }));

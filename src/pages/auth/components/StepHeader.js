@@ -2,6 +2,7 @@ import { AppHeader } from '../../../components/AppHeader';
 import { AppText } from '../../../components/AppText';
 import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
+import { sizes } from '../../../styles/tokens';
 
 /**
  * The header of a step between Sign-in and Home. Other props go to `AppHeader`.
@@ -15,7 +16,11 @@ export function StepHeader({ title, subtitle, ...headerProps }) {
   if (isShort) {
     return (
       <AppHeader title={title} {...headerProps}>
-        <AppText color="onHeaderSecondary" numberOfLines={2}>
+        <AppText
+          color="onHeaderSecondary"
+          numberOfLines={3}
+          maxFontSizeMultiplier={sizes.maxHeaderFontScale}
+        >
           {subtitle}
         </AppText>
       </AppHeader>

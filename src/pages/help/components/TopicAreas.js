@@ -54,7 +54,7 @@ function TopicGroupRows({ group, topics }) {
         title={t(group.titleKey)}
         subtitle={t('help.topicCount', { count: topics.length })}
         leading={<IconCircle icon={group.icon} tint={group.tint} />}
-        trailing={
+        trailingIcon={
           <Icon
             name={isExpanded ? 'chevron-up' : 'chevron-down'}
             color="outline"
