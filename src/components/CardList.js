@@ -1,4 +1,4 @@
-import { FlatList, View } from 'react-native';
+import { FlatList, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../styles/useTheme';
@@ -20,6 +20,14 @@ function ListCell({ onLayout, onFocusCapture, style, children }) {
   );
 }
 
+/** A scroll event that arrives after the screen is hidden has offset zero, so it is dropped too. */
+function renderScrollView({ onScroll, ...scrollViewProps }) {
+  const reportVisibleScroll = (event) => {
+    if (event.nativeEvent.layoutMeasurement?.height !== 0) onScroll(event);
+  };
+  return <ScrollView {...scrollViewProps} onScroll={reportVisibleScroll} />;
+}
+
 /**
  * A screen's `FlatList`, whose rows form one card and scroll clear of the `Fab`. Other props go to
  * `FlatList`.
@@ -33,6 +41,7 @@ export function CardList({ data, renderItem, dividerInset, contentContainerStyle
     <>
       <FlatList
         CellRendererComponent={ListCell}
+        renderScrollComponent={renderScrollView}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         {...listProps}
