@@ -20,11 +20,15 @@ export function startSync(client) {
   let isRunning = false;
   let isRequested = false;
   let failureCount = 0;
+  let notifiedSequence = 0;
 
   const liveConnection = openLiveConnection(client, {
     onConnectionChange: requestCycle,
-    onSequence(sequence) {
-      if (sequence !== syncStore.getState().checkpoint.latestSequence) requestCycle();
+    async onSequence(sequence) {
+      notifiedSequence = sequence;
+      // A running cycle usually pulls this sequence, above all after the device's own push.
+      await client.enqueueSyncCycle(() => {});
+      if (notifiedSequence !== syncStore.getState().checkpoint.latestSequence) requestCycle();
     },
   });
 

@@ -56,6 +56,25 @@ test.each([
   expect(handlePull).toHaveBeenCalledTimes(cycleCount);
 });
 
+test.each([
+  [1, 1],
+  [2, 2],
+])(
+  'a notification of sequence %i during a pull up to 1 leads to %i pulls',
+  async (sequence, pullCount) => {
+    const socket = await connectSocket();
+    handlePull.mockImplementationOnce(() => {
+      socket.emitMessage({ sequence });
+      return { data: createPullPage(workspace, { auditEntries: [{}] }) };
+    });
+
+    await createCustomer(workspace);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(handlePull).toHaveBeenCalledTimes(pullCount);
+  },
+);
+
 test('without a live connection a cycle runs every 20 seconds', async () => {
   await jest.advanceTimersByTimeAsync(61_000);
 
