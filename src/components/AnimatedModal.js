@@ -11,6 +11,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useDismissToastOnOpen } from '../hooks/useToast';
 import { createThemedStyles } from '../styles/createThemedStyles';
 import { durations } from '../styles/tokens';
 import { useIsTopModal } from './ModalHost';
@@ -65,6 +66,7 @@ function ModalLayer({ isOpen, placement, onDismiss, onClosed, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isTopModal = useIsTopModal(isOpen);
+  useDismissToastOnOpen(isOpen);
   const progress = useSharedValue(0);
   const scrimOpacity = useAnimatedStyle(() => ({ opacity: progress.get() }));
 

@@ -1,13 +1,26 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { renderScreen } from '../../test/renderScreen';
 import { useToast } from '../hooks/useToast';
+import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
 
 function ToastButton({ toast }) {
   const showToast = useToast();
   return <Button label="Show" onPress={() => showToast(toast)} />;
+}
+
+function ToastAndSheet() {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <ToastButton toast={{ message: 'Saved' }} />
+      <Button label="Open" onPress={() => setIsOpen(true)} />
+      <BottomSheet visible={isOpen} title="Filters" onDismiss={() => setIsOpen(false)} />
+    </>
+  );
 }
 
 function renderToast(toast) {
@@ -57,4 +70,13 @@ test('a toast outlives the screen that showed it', () => {
   act(() => navigation.goBack());
 
   expect(screen.getByText('Saved')).toBeOnTheScreen();
+});
+
+test('opening a sheet removes the toast', () => {
+  renderScreen(<ToastAndSheet />);
+  fireEvent.press(screen.getByText('Show'));
+
+  fireEvent.press(screen.getByText('Open'));
+
+  expect(screen.queryByText('Saved', { includeHiddenElements: true })).toBeNull();
 });

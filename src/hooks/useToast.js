@@ -1,4 +1,4 @@
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useEffect } from 'react';
 
 /** @typedef {{ message: string, action?: { label: string, onPress: () => void } }} Toast */
 
@@ -10,4 +10,16 @@ export const ToastContext = createContext(null);
  */
 export function useToast() {
   return useContext(ToastContext);
+}
+
+/**
+ * Removes the current toast when `isModalOpen` becomes true, since it would cover the modal's buttons.
+ * @param {boolean} isModalOpen
+ */
+export function useDismissToastOnOpen(isModalOpen) {
+  const setToast = useContext(ToastContext);
+
+  useEffect(() => {
+    if (isModalOpen) setToast(null);
+  }, [isModalOpen, setToast]);
 }
