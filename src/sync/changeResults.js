@@ -9,12 +9,15 @@ function omitFields(values, omittedValues) {
   return Object.fromEntries(Object.entries(values).filter(([name]) => !(name in omittedValues)));
 }
 
-/** Without this, retrying an earlier failed change would bring back values that the user replaced. */
-function removeReplacedFields(transaction, acceptedItem) {
+/**
+ * Without this, an earlier rejected change would bring back values that the user replaced. That
+ * change can still be pending here, when the response with its rejection was lost.
+ */
+function removeReplacedFields(transaction, acceptedItem, acceptedIds) {
   const accepted = acceptedItem.change;
   const { items } = transaction.getRow(accepted.entityType, accepted.entityId);
-  for (const item of items.filter(isFailed)) {
-    if (item.order > acceptedItem.order) continue;
+  for (const item of items) {
+    if (item.order > acceptedItem.order || acceptedIds.has(item.change.id)) continue;
     const oldValues = omitFields(item.change.oldValues, accepted.newValues);
     const newValues = omitFields(item.change.newValues, accepted.newValues);
     if (accepted.action === 'create' || Object.keys(newValues).length === 0) {
@@ -41,9 +44,10 @@ function retryFailedItems(transaction) {
  *
  * @param {import('../services/workspaceClient').WorkspaceClient} client
  * @param {{ change: { id: string, entityType: string, entityId: string }, error?: { code: string, field?: string } }[]} results `error` is absent for an accepted change.
+ * @param {Set<string>} [acceptedIds] Collects the accepted change ids over the batches of one push.
  * @returns {Promise<void>}
  */
-export function applyChangeResults(client, results) {
+export function applyChangeResults(client, results, acceptedIds = new Set()) {
   return runTransaction(client, (transaction) => {
     let hasAcceptedFix = false;
     for (const { change, error } of results) {
@@ -53,7 +57,8 @@ export function applyChangeResults(client, results) {
         replaceItem(transaction, { ...item, status: 'failed', error });
         continue;
       }
-      removeReplacedFields(transaction, item);
+      acceptedIds.add(change.id);
+      removeReplacedFields(transaction, item, acceptedIds);
       if (item.isFix) {
         replaceItem(transaction, { ...item, isFix: false });
         hasAcceptedFix = true;

@@ -12,6 +12,7 @@ export const MAX_PUSH_BATCH_SIZE = 1000;
  * @returns {Promise<void>}
  */
 export async function pushChanges(client, changes) {
+  const acceptedIds = new Set();
   let sentCount = 0;
   while (sentCount < changes.length) {
     const batch = changes.slice(sentCount, sentCount + client.pushBatchSize);
@@ -20,6 +21,7 @@ export async function pushChanges(client, changes) {
       await applyChangeResults(
         client,
         batch.map((change, index) => ({ change, error: results[index].error })),
+        acceptedIds,
       );
       sentCount += batch.length;
     } catch (error) {

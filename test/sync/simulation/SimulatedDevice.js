@@ -22,7 +22,7 @@ export class SimulatedDevice {
 
   /** Every change that was ever in the outbox, as it was first saved, by id. */
   savedChanges = new Map();
-  /** The ids of the changes whose rejection reached the device. */
+  /** The ids of the changes that the server rejected. */
   rejectedChangeIds = new Set();
   /** `{ entityId, fieldName, value, seenValues, isWithdrawable }` of each edit with a unique value. */
   edits = [];
@@ -66,11 +66,10 @@ export class SimulatedDevice {
     if (fault === 'lostRequest') throw networkError;
     if (fault === 'duplicate') await sendRequest(config);
     const response = await sendRequest(config);
-    if (fault === 'lostResponse') throw networkError;
-
     for (const { id, status } of JSON.parse(response.data).results ?? []) {
       if (status === 'rejected') this.rejectedChangeIds.add(id);
     }
+    if (fault === 'lostResponse') throw networkError;
     return response;
   }
 }
