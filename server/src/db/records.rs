@@ -90,6 +90,25 @@ pub async fn count_referrers(
     .await
 }
 
+/// Whether a record, deleted or not, holds an amount in the workspace's currency.
+pub async fn has_workspace_amounts(
+    executor: impl PgExecutor<'_>,
+    workspace_id: Uuid,
+) -> Result<bool> {
+    sqlx::query_scalar!(
+        r#"select exists (
+               select from records
+               where workspace_id = $1 and fields ->> 'currencyCode' is null
+                 and (coalesce(fields ->> 'hourlyCost', fields ->> 'defaultRateMinor',
+                               fields ->> 'totalMinor') is not null
+                      or (entity_type = 'raise' and fields ->> 'type' = 'amount'))
+           ) as "has_amounts!""#,
+        workspace_id
+    )
+    .fetch_one(executor)
+    .await
+}
+
 pub async fn upsert_records(
     executor: impl PgExecutor<'_>,
     workspace_id: Uuid,

@@ -14,6 +14,7 @@ use super::timestamp::Timestamp;
 pub const ACTIVE: &str = "active";
 pub const DELETED: &str = "deleted";
 pub const CODE: &str = "code";
+pub const CURRENCY: &str = "currencyCode";
 
 /// Scalar values by camelCase field name.
 pub type Fields = serde_json::Map<String, Value>;

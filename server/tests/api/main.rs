@@ -10,6 +10,7 @@ mod codes;
 mod configuration;
 mod conflicts;
 mod contract;
+mod currency;
 #[cfg(unix)]
 mod database_outage;
 mod files;

@@ -10,7 +10,7 @@ use super::working_set::WorkingSet;
 use crate::db;
 use crate::models::change::Change;
 use crate::models::entities::EntityType;
-use crate::models::record::{RecordKey, list_references, read_normalized_code};
+use crate::models::record::{CURRENCY, RecordKey, list_references, read_normalized_code};
 use crate::models::sync::ChangeOutcome;
 
 /// Returns the first outcome of each of `change_ids` that the workspace has seen before.
@@ -54,7 +54,17 @@ pub async fn load_working_set(
     );
 
     load_referrer_counts(connection, workspace_id, changes, &mut working_set).await?;
+
+    if changes.iter().any(|change| sets_workspace_currency(change))
+        && db::records::has_workspace_amounts(connection, workspace_id).await?
+    {
+        working_set.lock_currency();
+    }
     Ok(working_set)
+}
+
+fn sets_workspace_currency(change: &Change) -> bool {
+    change.entity_type == EntityType::Settings && change.new_values.contains_key(CURRENCY)
 }
 
 /// A code is claimed by writing it, or by restoring the deleted record that has it.

@@ -4,7 +4,7 @@ use uuid::Uuid;
 
 use crate::models::entities::EntityType;
 use crate::models::error::{ErrorCode, ErrorDetail};
-use crate::models::record::{CODE, Record, RecordKey};
+use crate::models::record::{CODE, CURRENCY, Record, RecordKey};
 
 /// The part of a workspace that one batch can affect, kept current as its changes are merged.
 #[derive(Default)]
@@ -13,6 +13,7 @@ pub struct WorkingSet {
     code_holders: HashMap<(EntityType, String), Uuid>,
     /// Complete only for the records that the batch deletes.
     referrer_counts: HashMap<RecordKey, i64>,
+    is_currency_locked: bool,
 }
 
 impl WorkingSet {
@@ -31,6 +32,11 @@ impl WorkingSet {
         *self.referrer_counts.entry(target).or_default() += count;
     }
 
+    /// Refuses a new currency, which would change the meaning of the stored amounts.
+    pub fn lock_currency(&mut self) {
+        self.is_currency_locked = true;
+    }
+
     pub fn get_record(&self, key: RecordKey) -> Option<&Record> {
         self.records.get(&key)
     }
@@ -39,7 +45,7 @@ impl WorkingSet {
         self.records.values()
     }
 
-    /// Checks the rules that involve other records: unique codes and intact references.
+    /// Checks the rules that involve other records: codes, references and the currency.
     pub fn check_integrity(&self, record: &Record) -> Result<(), ErrorDetail> {
         let RecordKey { entity_type, id } = record.key;
         if record.is_deleted()
@@ -48,6 +54,12 @@ impl WorkingSet {
             return Err(ErrorDetail::new(
                 ErrorCode::RecordInUse,
                 "other records refer to this record",
+            ));
+        }
+        if self.changes_locked_currency(record) {
+            return Err(ErrorDetail::invalid_field(
+                CURRENCY,
+                "cannot change once amounts are stored",
             ));
         }
         let code_holder =
@@ -65,6 +77,14 @@ impl WorkingSet {
             }
         }
         Ok(())
+    }
+
+    fn changes_locked_currency(&self, record: &Record) -> bool {
+        self.is_currency_locked
+            && record.key.entity_type == EntityType::Settings
+            && self
+                .get_record(record.key)
+                .is_some_and(|stored| stored.get_value(CURRENCY) != record.get_value(CURRENCY))
     }
 
     /// Stores a merged record, releasing the code and the references of its previous version.
