@@ -65,13 +65,14 @@ const useStyles = createThemedStyles(({ sizes, spacing }) => ({
   presets: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    justifyContent: 'center',
     paddingHorizontal: 10,
     paddingVertical: spacing.sm,
   },
   // Seven columns, or fewer where the targets would get too narrow.
   preset: {
     width: '14.28%',
-    minWidth: 44,
+    minWidth: sizes.touchTarget,
     height: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
